@@ -1,0 +1,2 @@
+export { findMovement, getMovement, MOVEMENTS } from './movements';
+export { findProgram, PROGRAMS } from './programs';

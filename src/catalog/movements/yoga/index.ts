@@ -1,0 +1,3 @@
+import type { MovementDefinition } from '@/types/movement';
+
+export const YOGA_MOVEMENTS: MovementDefinition[] = [];
