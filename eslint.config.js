@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
