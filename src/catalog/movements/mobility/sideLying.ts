@@ -1,0 +1,70 @@
+import type { MovementDefinition } from '@/types/movement';
+
+export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
+  {
+    id: 'open-book',
+    name: 'Open book',
+    aliases: ['Side-lying rotation', 'Book opener', 'Thoracic rotation'],
+    focus: ['spine', 'shoulders'],
+    goals: ['flexibility', 'posture', 'stress_relief'],
+    level: 'beginner',
+    tier: 'starter',
+    phases: ['warm_up', 'main', 'cool_down'],
+    position: 'side_lying',
+    unilateral: true,
+    loadedAreas: [],
+    intensity: 1,
+    defaultSec: 45,
+    metPerMin: 2.3,
+    guidance:
+      'Lying on your side, you open the top arm like the cover of a book. It turns the upper back and widens the chest.',
+    setupCue: 'Lie on your side, knees bent, arms straight in front.',
+    instructions: [
+      'Lie on your right side with your knees bent and stacked, and both arms straight out in front of your chest.',
+      'Inhale and lift your left arm toward the ceiling, following it with your eyes.',
+      'Exhale and let your chest turn as the arm opens behind you.',
+      'Inhale there, then exhale and bring your left hand back over your right.',
+    ],
+    cues: [
+      'Keep your knees stacked and still.',
+      'Let your chest turn with your arm.',
+      'Watch your hand as it travels.',
+    ],
+    commonMistakes: ['Letting the top knee slide back.', 'Dropping the arm behind without turning the ribs.'],
+    modifications: [
+      'Easier: Rest your head on a cushion and open with your hand on your ribs.',
+      'Harder: Stay open for three breaths, letting the top shoulder sink.',
+    ],
+  },
+  {
+    id: 'quad-stretch',
+    name: 'Side-lying quad stretch',
+    aliases: ['Quadriceps stretch', 'Front thigh stretch', 'Heel to seat'],
+    focus: ['legs', 'hips'],
+    goals: ['flexibility'],
+    level: 'beginner',
+    tier: 'premium',
+    phases: ['main', 'cool_down'],
+    position: 'side_lying',
+    unilateral: true,
+    loadedAreas: ['knees'],
+    intensity: 1,
+    defaultSec: 35,
+    metPerMin: 2.3,
+    guidance:
+      'Lying on your side, you draw the top heel toward your seat. It stretches the front of the thigh with no need to balance.',
+    setupCue: 'Lie on your side and hold your top ankle behind you.',
+    instructions: [
+      'Lie on your right side with your head on your right arm and your lower knee slightly bent.',
+      'Bend your left knee and hold that ankle behind you with your left hand.',
+      'Inhale and tuck your tailbone gently under.',
+      'Exhale and ease your left thigh back, keeping it level with your hip, then stay.',
+    ],
+    cues: ['Press your top hip gently forward.', 'Keep the knee level with your hip.'],
+    commonMistakes: ['Arching the back as the leg draws behind.', 'Pulling on the toes instead of the ankle.'],
+    modifications: [
+      'Easier: Loop a towel around your ankle and hold its ends.',
+      'Harder: Press your ankle into your hand for one breath, then draw the thigh farther back.',
+    ],
+  },
+];

@@ -1,0 +1,66 @@
+import type { MovementDefinition } from '@/types/movement';
+
+export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
+  {
+    id: 'side-leg-lift',
+    name: 'Side-lying leg lift',
+    aliases: ['Side leg raise', 'Outer thigh lift', 'Hip abduction'],
+    focus: ['glutes', 'hips', 'legs'],
+    goals: ['balance', 'core_strength'],
+    level: 'beginner',
+    tier: 'starter',
+    phases: ['main'],
+    position: 'side_lying',
+    unilateral: true,
+    loadedAreas: [],
+    intensity: 2,
+    defaultSec: 40,
+    metPerMin: 2.8,
+    guidance:
+      'Lying on your side, you lift and lower the straight top leg. It strengthens the outer hip, which steadies every step.',
+    setupCue: 'Lie on your side, lower knee bent, top leg long.',
+    instructions: [
+      'Lie on your right side with your head on your right arm and your lower knee bent.',
+      'Straighten your left leg in line with your body and rest your left hand on your hip.',
+      'Exhale and lift your left leg about two feet, with the toes facing forward.',
+      'Inhale and lower it slowly.',
+    ],
+    cues: ['Lead with your heel.', 'Keep your top hip stacked.', 'Lower as slowly as you lift.'],
+    commonMistakes: ['Rolling backward and turning the toes up.', 'Hitching the hip toward the ribs.'],
+    modifications: [
+      'Easier: Bend the top knee and steady yourself with a hand on the mat.',
+      'Harder: Draw three small circles at the top of each lift.',
+    ],
+  },
+  {
+    id: 'side-plank',
+    name: 'Side plank',
+    aliases: ['Forearm side plank', 'Side bridge', 'Vasisthasana'],
+    focus: ['core', 'shoulders', 'hips'],
+    goals: ['core_strength', 'balance'],
+    level: 'intermediate',
+    tier: 'premium',
+    phases: ['main'],
+    position: 'side_lying',
+    unilateral: true,
+    loadedAreas: ['shoulders'],
+    intensity: 4,
+    defaultSec: 30,
+    metPerMin: 3.8,
+    guidance:
+      'A still hold on one forearm and the edges of the feet. It strengthens the sides of the waist and the shoulder.',
+    setupCue: 'Lie on your side, propped on your forearm.',
+    instructions: [
+      'Lie on your right side with that elbow under your shoulder and your left leg stacked on top.',
+      'Exhale and lift your hips until your body is one line from head to feet.',
+      'Reach your left arm toward the ceiling.',
+      'Hold and breathe evenly, with your chest facing forward.',
+    ],
+    cues: ['Lift your lower waist away from the mat.', 'Press down through your forearm.', 'Reach your top hand high.'],
+    commonMistakes: ['Letting the hips drop or drift backward.', 'Collapsing into the supporting shoulder.'],
+    modifications: [
+      'Easier: Bend your knees and lift from them instead of your feet.',
+      'Harder: Float the top leg a few inches.',
+    ],
+  },
+];
