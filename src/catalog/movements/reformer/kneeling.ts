@@ -1,0 +1,70 @@
+import type { MovementDefinition } from '@/types/movement';
+
+export const KNEELING_MOVEMENTS: MovementDefinition[] = [
+  {
+    id: 'chest-expansion',
+    name: 'Chest expansion',
+    aliases: ['kneeling arm press', 'kneeling chest expansion'],
+    focus: ['shoulders', 'arms', 'neck'],
+    goals: ['posture'],
+    level: 'beginner',
+    tier: 'starter',
+    phases: ['warm_up', 'main'],
+    position: 'kneeling',
+    unilateral: false,
+    loadedAreas: ['knees'],
+    intensity: 2,
+    defaultSec: 45,
+    metPerMin: 2.8,
+    guidance:
+      'Kneel tall, press your arms behind you and turn your head each way. It opens your chest and strengthens your upper back.',
+    setupCue: 'Kneel tall with your arms reaching low in front.',
+    instructions: [
+      'Kneel tall with your knees hip-width apart and your arms reaching forward and down, palms facing back.',
+      'Inhale and press your straight arms just behind your hips.',
+      'Keep them there as you look over one shoulder, then the other.',
+      'Exhale, face forward and let your arms return.',
+    ],
+    cues: ['Reach down as you press back.', 'Widen across your collarbones.', 'Keep your hips over your knees.'],
+    commonMistakes: ['Pushing the ribs forward as the arms go back.', 'Turning the shoulders along with the head.'],
+    modifications: [
+      'Easier: Do it standing, or put a cushion under your knees.',
+      'Harder: Add three small pulses back before you turn your head.',
+    ],
+  },
+  {
+    id: 'thigh-stretch',
+    name: 'Thigh stretch',
+    aliases: ['kneeling hinge', 'kneeling lean back', 'reverse nordic'],
+    focus: ['legs', 'core', 'glutes'],
+    goals: ['core_strength', 'flexibility', 'posture'],
+    level: 'intermediate',
+    tier: 'premium',
+    phases: ['main'],
+    position: 'kneeling',
+    unilateral: false,
+    loadedAreas: ['knees'],
+    intensity: 3,
+    defaultSec: 40,
+    metPerMin: 2.8,
+    guidance:
+      'Lean back from your knees in one straight line. It strengthens and lengthens the fronts of your thighs at the same time.',
+    setupCue: 'Kneel tall with your arms forward at shoulder height.',
+    instructions: [
+      'Kneel tall with your knees hip-width apart and your arms forward at shoulder height.',
+      'Squeeze your glutes and nod your chin slightly.',
+      'Inhale and lean back in one line from your knees to your head.',
+      'Exhale and press your shins down to come upright.',
+    ],
+    cues: [
+      'Stay in one line from knees to head.',
+      'Keep your hips pressing forward.',
+      'Press your shins down to rise.',
+    ],
+    commonMistakes: ['Sitting back toward the heels.', 'Arching the lower back to go farther.'],
+    modifications: [
+      'Easier: Lean only a few inches, with a cushion under your knees.',
+      'Harder: Pause for a full breath at your lowest point.',
+    ],
+  },
+];
