@@ -56,3 +56,8 @@ export function getWeekStart(date: LocalDate): LocalDate {
 export function listDatesFrom(startDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, offset) => addDaysToDate(startDate, offset));
 }
+
+/** Returns a number that is equal for the dates of one ISO week, and grows by 1 each Monday. */
+export function getWeekIndex(date: LocalDate): number {
+  return Math.floor((toEpochDay(date) + EPOCH_WEEKDAY - 1) / DAYS_PER_WEEK);
+}

@@ -1,0 +1,55 @@
+import type { LocalDate } from '@/types/common';
+import { type WorkoutLog, workoutLogSchema } from '@/types/log';
+
+import type { Database } from '../Database';
+import { selectDates } from '../selectDates';
+import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '../table';
+
+const NEWEST_FIRST = 'ORDER BY date DESC, completed_at DESC';
+
+export const logTable = defineTable({
+  name: 'logs',
+  schema: workoutLogSchema,
+  keyField: 'id',
+  jsonFields: ['styles'],
+  booleanFields: ['guided'],
+});
+
+export interface LogTotals {
+  sessionCount: number;
+  activeMinutes: number;
+}
+
+export function findLogForRun(database: Database, runId: string): Promise<WorkoutLog | null> {
+  return selectFirstRecord(database, logTable, 'WHERE run_id = ?', [runId]);
+}
+
+export function listLogsForPlan(database: Database, planId: string): Promise<WorkoutLog[]> {
+  return selectRecords(database, logTable, 'JOIN runs ON runs.id = logs.run_id WHERE runs.plan_id = ?', [planId]);
+}
+
+/** Returns the logs dated `startDate` or later, newest first. */
+export function listLogsFrom(database: Database, startDate: LocalDate): Promise<WorkoutLog[]> {
+  return selectRecords(database, logTable, `WHERE date >= ? ${NEWEST_FIRST}`, [startDate]);
+}
+
+export function listNewestLogs(database: Database, maxCount: number): Promise<WorkoutLog[]> {
+  return selectRecords(database, logTable, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
+}
+
+/** Returns each date that has a log, once, in ascending order. */
+export function listLogDates(database: Database): Promise<LocalDate[]> {
+  return selectDates(database, 'SELECT DISTINCT date FROM logs');
+}
+
+export async function getLogTotals(database: Database): Promise<LogTotals> {
+  const [totals] = await database.getAllAsync<LogTotals>(
+    'SELECT count(*) AS sessionCount, total(active_minutes) AS activeMinutes FROM logs',
+    [],
+  );
+  return totals;
+}
+
+export function saveLog(database: Database, log: WorkoutLog): Promise<void> {
+  return upsertRecords(database, logTable, [log]);
+}

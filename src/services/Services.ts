@@ -1,0 +1,13 @@
+import type { Database } from '@/db/Database';
+import type { KeyValueStore } from '@/storage/KeyValueStore';
+
+import type { Clock } from './clock/Clock';
+import type { SpeechService } from './speech/SpeechService';
+
+/** What an entry point hands to the app. */
+export interface Services {
+  openDatabase(): Promise<Database>;
+  keyValueStore: KeyValueStore;
+  clock: Clock;
+  speechService: SpeechService;
+}

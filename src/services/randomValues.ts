@@ -1,0 +1,11 @@
+import { getRandomBytes } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+export function createId(): string {
+  return v4({ random: getRandomBytes(16) });
+}
+
+/** Returns a random unsigned 32-bit integer. */
+export function createSeed(): number {
+  return new DataView(getRandomBytes(4).buffer).getUint32(0);
+}
