@@ -18,14 +18,14 @@ export const FLOOR_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.8,
     guidance:
       'A reach of one leg and the opposite arm from hands and knees. It trains your core to keep your back steady.',
-    setupCue: 'Come onto your hands and knees.',
+    setupCue: 'Come onto all fours with your back level.',
     instructions: [
-      'Set your hands under your shoulders and your knees under your hips.',
+      'Start on all fours, with your weight spread evenly over your hands and knees.',
       'Exhale and reach your left leg back and your right arm forward, level with your back.',
       'Pause with your hips square to the mat and your eyes down.',
       'Inhale, lower your hand and knee, and repeat on the same side.',
     ],
-    cues: ['Reach long, not high.', 'Keep your hips level.', 'Press the mat away.'],
+    cues: ['Reach long, not high.', 'Balance a teacup on your lower back.', 'Push into your supporting hand.'],
     commonMistakes: ['The lower back sags as the leg lifts too high.', 'The hip of the lifted leg rolls open.'],
     modifications: [
       'Easier: Keep both hands down and move only your leg.',
@@ -48,14 +48,14 @@ export const FLOOR_MOVEMENTS: MovementDefinition[] = [
     defaultSec: 30,
     metPerMin: 2.8,
     guidance: 'A sideways balance on one hand and one knee. It strengthens your waist, shoulder and outer hip.',
-    setupCue: 'Come onto your hands and knees.',
+    setupCue: 'From all fours, shift onto one hand and knee.',
     instructions: [
       'From hands and knees, shift onto your left hand and left knee and straighten your right leg.',
       'Inhale, turn your chest and hips open and reach your right arm to the ceiling.',
       'Exhale and lift your right leg to hip height.',
       'Hold and breathe evenly, in one line from your head to your lifted heel.',
     ],
-    cues: ['Press the mat away.', 'Reach out through your lifted heel.', 'Stack your shoulders.'],
+    cues: ['Lift out of your lower shoulder.', 'Reach out through your lifted heel.', 'Stack your shoulders.'],
     commonMistakes: ['The body sinks into the supporting shoulder.', 'The top hip rolls forward and the leg drops.'],
     modifications: [
       'Easier: Keep the foot of your long leg on the mat.',

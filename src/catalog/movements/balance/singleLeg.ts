@@ -48,7 +48,7 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.8,
     guidance:
       'A slow lift of one straight leg to the side. It strengthens the outer hips that keep you steady when you walk.',
-    setupCue: 'Stand tall with your hands on your hips.',
+    setupCue: 'Stand with hands on hips and room at your side.',
     instructions: [
       'Stand on your right foot with your hands on your hips.',
       'Exhale and lift your left leg out to the side, toes facing forward.',
@@ -86,7 +86,11 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Tap out to the side and return, then tap behind you and return.',
       'Keep your weight on your standing leg the whole time.',
     ],
-    cues: ['Tap front, side and back.', 'Touch the floor as lightly as you can.', 'Keep your standing knee soft.'],
+    cues: [
+      'Tap front, side and back.',
+      'Touch the floor as lightly as you can.',
+      'Bend your standing knee as you reach.',
+    ],
     commonMistakes: ['The weight shifts onto the tapping foot.', 'The standing knee falls inward.'],
     modifications: [
       'Easier: Tap closer in, and set your foot down between taps.',
@@ -177,7 +181,7 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.8,
     guidance:
       'A one-leg balance with the other leg held straight out in front. It asks for strong thighs and a tall, steady trunk.',
-    setupCue: 'Stand tall with your hands on your hips.',
+    setupCue: 'Stand with hands on hips and room in front of you.',
     instructions: [
       'Stand on your left foot with your hands on your hips, and lift your right knee.',
       'Exhale and straighten your right leg forward, as close to hip height as you can.',

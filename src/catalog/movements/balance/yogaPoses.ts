@@ -25,7 +25,7 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
       'Join your palms, then inhale and raise them overhead.',
       'Look at one spot and breathe slowly, letting yourself sway a little.',
     ],
-    cues: ['Press foot and leg into each other.', 'Keep your hips level.', 'Root down and grow tall.'],
+    cues: ['Press foot and leg into each other.', 'Point both hip bones straight ahead.', 'Root down and grow tall.'],
     commonMistakes: ['The foot presses on the side of the knee.', 'The standing hip pushes out to the side.'],
     modifications: [
       'Easier: Rest your heel on your ankle with your toes on the mat, hands at your chest.',
@@ -80,7 +80,7 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.8,
     guidance:
       'A one-leg balance with your hips and chest turned open to the side. It strengthens your outer hips and stretches your standing leg.',
-    setupCue: 'Step your feet wide and turn your front foot out.',
+    setupCue: 'Turn your front foot out and shift your weight over it.',
     instructions: [
       'Turn your left foot out, bend that knee and reach your left fingertips toward the mat ahead of it.',
       'Inhale, straighten your left leg and lift your right leg to hip height.',

@@ -54,7 +54,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Inhale and lengthen your chest toward your toes.',
       'Exhale and fold a little deeper, keeping your hips above your back knee.',
     ],
-    cues: ['Pull your front toes toward you.', 'Lead with your chest.', 'Draw the front hip back.'],
+    cues: ['Pull your front toes toward you.', 'Aim your breastbone at your foot.', 'Draw the front hip back.'],
     commonMistakes: ['Rounding the back to bring the head to the knee.', 'Sitting back onto the heel.'],
     modifications: [
       'Easier: Bend the front knee and rest your hands on your thigh.',

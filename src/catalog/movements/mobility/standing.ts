@@ -51,14 +51,14 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.3,
     guidance:
       'One arm reaches overhead as you arc to the side. It lengthens the waist and makes room for a fuller breath.',
-    setupCue: 'Stand with your feet a little wider than your hips.',
+    setupCue: 'Stand with your feet apart and your arms long.',
     instructions: [
       'Stand with your feet a little wider than your hips and your arms at your sides.',
       'Inhale and sweep your left arm out and up beside your ear.',
       'Exhale and arc to the right, letting your right hand slide down beside your leg.',
       'Inhale to come upright as the arm lowers, then change sides.',
     ],
-    cues: ['Reach up first, then over.', 'Keep both feet heavy.', 'Breathe into your top ribs.'],
+    cues: ['Reach up first, then over.', 'Keep both feet heavy.', 'Lengthen from your hip to your fingers.'],
     commonMistakes: ['Turning the chest toward the floor.', 'Sinking into the lower side of the waist.'],
     modifications: [
       'Easier: Keep both hands on your hips and bend only a little.',
@@ -248,7 +248,11 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Inhale as it swings down and behind you, with the knee soft enough to clear the floor.',
       'Keep your trunk upright and the rhythm even.',
     ],
-    cues: ['Let the leg swing from the hip.', 'Stay tall over your standing foot.', 'Rest your eyes on one spot.'],
+    cues: [
+      'Let the leg swing from the hip.',
+      'Stay tall over your standing foot.',
+      'Look straight ahead as you swing.',
+    ],
     commonMistakes: [
       'Arching the lower back as the leg goes behind.',
       'Kicking so high that the standing knee buckles.',

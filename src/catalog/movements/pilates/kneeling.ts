@@ -26,7 +26,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Exhale, point your toes and sweep it back, keeping your hips over your supporting knee.',
     ],
     cues: [
-      'Keep your leg at hip height.',
+      'Swing the leg level with the floor.',
       'Press your hips forward over your knee.',
       'Point your top elbow at the ceiling.',
     ],

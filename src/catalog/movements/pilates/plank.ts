@@ -25,7 +25,7 @@ export const PLANK_MOVEMENTS: MovementDefinition[] = [
       'Exhale and set the foot down without moving your hips.',
       'Lift the other leg, and keep alternating.',
     ],
-    cues: ['Keep your hips level.', 'Reach the leg long as it lifts.', 'Push the floor away.'],
+    cues: ['Hold your plank still as the leg lifts.', 'Reach the leg long as it lifts.', 'Push the floor away.'],
     commonMistakes: ['Sagging in the lower back as the leg lifts.', 'Hiking the hips up toward the ceiling.'],
     modifications: [
       'Easier: Keep one knee on the mat while the other leg lifts.',

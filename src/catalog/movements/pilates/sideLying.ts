@@ -87,7 +87,7 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Sweep your right arm overhead, making one arc from feet to fingertips.',
       'Exhale, bend your knees and lower your hip softly as the arm returns.',
     ],
-    cues: ['Lift your hips into a rainbow.', 'Press the floor away.', 'Lower softly.'],
+    cues: ['Lift your hips into a rainbow.', 'Push tall out of your supporting hand.', 'Lower softly.'],
     commonMistakes: ['Sinking into the supporting shoulder.', 'Letting the chest and hips turn toward the floor.'],
     modifications: [
       'Easier: Keep your bottom knee on the mat as you lift.',

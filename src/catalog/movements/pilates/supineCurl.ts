@@ -90,7 +90,7 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
       'Exhale and switch legs, moving your hands to the other shin.',
       'Keep switching, with a quick inhale between sides and your trunk still.',
     ],
-    cues: ['Reach the long leg away from you.', 'Stay lifted as you switch.', 'Keep your elbows wide.'],
+    cues: ['Reach the long leg away from you.', 'Stay lifted as you switch.', 'Open your elbows as the knee comes in.'],
     commonMistakes: ['Rocking from side to side with each switch.', 'Letting the shoulders sink back toward the mat.'],
     modifications: [
       'Easier: Rest your head down and reach the long leg higher.',

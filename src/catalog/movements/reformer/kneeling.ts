@@ -25,7 +25,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Keep them there as you look over one shoulder, then the other.',
       'Exhale, face forward and let your arms return.',
     ],
-    cues: ['Reach down as you press back.', 'Widen across your collarbones.', 'Keep your hips over your knees.'],
+    cues: ['Reach down as you press back.', 'Widen across your collarbones.', 'Stay tall from knees to crown.'],
     commonMistakes: ['Pushing the ribs forward as the arms go back.', 'Turning the shoulders along with the head.'],
     modifications: [
       'Easier: Do it standing, or put a cushion under your knees.',

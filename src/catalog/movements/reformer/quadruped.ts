@@ -25,7 +25,11 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Let your heels sink toward the mat.',
       'Inhale and step each foot back, keeping your back round.',
     ],
-    cues: ['Lift your ribs into a dome.', 'Pull each foot in with your belly.', 'Let your head hang.'],
+    cues: [
+      'Lift your ribs into a dome.',
+      'Pull each foot in with your belly.',
+      'Let your head hang between your arms.',
+    ],
     commonMistakes: ['Flattening the back and sinking the chest.', 'Shrugging the shoulders around the ears.'],
     modifications: [
       'Easier: Bend your knees, or put your hands on a sturdy chair.',
@@ -87,7 +91,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Lengthen into a plank with your shoulders over your wrists.',
       'Exhale, drop your head and lift from your belly back into the pike.',
     ],
-    cues: ['Roll forward like a wave.', 'Keep your heels high.', 'Lift from your belly to fold.'],
+    cues: ['Roll forward like a wave.', 'Stay on the balls of your feet.', 'Lift from your belly to fold.'],
     commonMistakes: ['Letting the hips sag in the plank.', 'Moving in one stiff piece instead of rolling.'],
     modifications: [
       'Easier: Lower your knees each time you reach the plank.',

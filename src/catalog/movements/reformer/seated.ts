@@ -56,7 +56,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press your arms straight up and forward.',
       'Inhale and bend your elbows to bring your hands back.',
     ],
-    cues: ['Press up and out on a diagonal.', 'Keep your elbows wide.', 'Leave space around your neck.'],
+    cues: ['Press up and out on a diagonal.', 'Bend your elbows out to the sides.', 'Leave space around your neck.'],
     commonMistakes: ['Shrugging as the arms straighten.', 'Poking the head forward to meet the hands.'],
     modifications: [
       'Easier: Sit upright on a cushion and press forward at eye level.',

@@ -85,7 +85,7 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Press your long arms from the ceiling to the mat as if pulling straps. It settles your shoulders and links breath to movement.',
     setupCue: 'Lie on your back, knees bent, arms to the ceiling.',
     instructions: [
-      'Lie on your back with your knees bent and your feet flat. Reach your arms to the ceiling, palms toward your knees.',
+      'Settle onto your back, with bent knees and both feet planted. Reach your arms to the ceiling, palms toward your knees.',
       'Exhale and press your straight arms down until they hover beside your hips.',
       'Inhale and let them float back up over your shoulders.',
       'Keep your ribs heavy and your neck relaxed.',

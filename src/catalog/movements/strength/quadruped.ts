@@ -116,7 +116,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press the mat away until your arms are straight.',
       'Move your hips and shoulders together.',
     ],
-    cues: ['Stay in one line from knees to head.', 'Angle your elbows back.', 'Lower your chest between your hands.'],
+    cues: ['Bring your hips down with you.', 'Angle your elbows back.', 'Lower your chest between your hands.'],
     commonMistakes: ['Leaving the hips up in the air.', 'Reaching for the floor with the chin.'],
     modifications: [
       'Easier: Lower only a few inches, or press against a wall.',

@@ -25,8 +25,8 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Inhale at the top, looking up with your neck long.',
       'Exhale and lower your hips to the mat with control.',
     ],
-    cues: ['Lift your hips to make a table.', 'Press down to lift your chest.'],
-    commonMistakes: ['Letting the head fall back.', 'Sinking between the shoulders.'],
+    cues: ['Lift your hips to make a table.', 'Push into your hands and open your chest.'],
+    commonMistakes: ['Letting the head fall back.', 'Letting the shoulders roll forward and up.'],
     modifications: [
       'Easier: Turn your fingers outward and lift your hips halfway.',
       'Harder: Straighten one leg at the top, changing legs each time.',

@@ -25,7 +25,7 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and lift your left leg about two feet, with the toes facing forward.',
       'Inhale and lower it slowly.',
     ],
-    cues: ['Lead with your heel.', 'Keep your top hip stacked.', 'Lower as slowly as you lift.'],
+    cues: ['Reach the top heel long as it lifts.', 'Keep your top hip stacked.', 'Lower as slowly as you lift.'],
     commonMistakes: ['Rolling backward and turning the toes up.', 'Hitching the hip toward the ribs.'],
     modifications: [
       'Easier: Bend the top knee and steady yourself with a hand on the mat.',
@@ -57,7 +57,7 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Hold and breathe evenly, with your chest facing forward.',
     ],
     cues: ['Lift your lower waist away from the mat.', 'Press down through your forearm.', 'Reach your top hand high.'],
-    commonMistakes: ['Letting the hips drop or drift backward.', 'Collapsing into the supporting shoulder.'],
+    commonMistakes: ['Letting the hips drop or drift backward.', 'Setting the elbow out beyond the shoulder.'],
     modifications: [
       'Easier: Bend your knees and lift from them instead of your feet.',
       'Harder: Float the top leg a few inches.',

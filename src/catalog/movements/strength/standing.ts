@@ -115,7 +115,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press through your heels to rise, drawing your inner thighs together.',
       'Keep your shoulders above your hips from top to bottom.',
     ],
-    cues: ['Slide down an imaginary wall.', 'Press your knees wide.', 'Zip your inner thighs to rise.'],
+    cues: ['Lower your tailbone straight down.', 'Open your knees over your toes.', 'Zip your inner thighs to rise.'],
     commonMistakes: [
       'Turning the feet out farther than the knees can follow.',
       'Tipping the chest forward and the seat back.',

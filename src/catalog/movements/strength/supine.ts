@@ -148,7 +148,11 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Reach your arms back beside your ears and point your toes.',
       'Hold the curve with short, steady breaths, and raise your legs if your back starts to lift.',
     ],
-    cues: ['Seal your lower back to the mat.', 'Stretch from fingers to toes.', 'Keep your ears between your arms.'],
+    cues: [
+      'Seal your lower back to the mat.',
+      'Stretch from fingers to toes.',
+      'Hold your shoulder blades off the mat.',
+    ],
     commonMistakes: ['Lowering the legs until the back arches.', 'Jutting the chin toward the ceiling.'],
     modifications: [
       'Easier: Bend your knees and reach your arms toward your feet.',

@@ -61,7 +61,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
       'Breathe steadily, sinking a little on each exhale while your back heel stays down.',
     ],
     cues: ['Anchor your back heel.', 'Turn your chest to the front.', 'Lift up out of your waist.'],
-    commonMistakes: ['The back heel lifts or the back knee twists.', 'The lower back arches as the arms rise.'],
+    commonMistakes: ['The back heel lifts or the back knee twists.', 'The back leg pulls the lower back into an arch.'],
     modifications: [
       'Easier: Take a shorter, wider stance and keep your hands on your hips.',
       'Harder: Bend your front knee further and look up at your thumbs.',
@@ -121,9 +121,9 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
     defaultSec: 30,
     metPerMin: 2.8,
     guidance: 'A side bend from Warrior II. It opens your ribs and waist while your legs stay strong.',
-    setupCue: 'Step your feet wide and bend your front knee.',
+    setupCue: 'Take a wide stance, front knee bent and arms out.',
     instructions: [
-      'Step your feet wide, turn your left foot out and bend your left knee over your ankle.',
+      'Start in Warrior II, with your feet wide, your left foot turned out and that knee bent.',
       'Rest your right hand lightly on your back leg.',
       'Inhale, sweep your left arm up and arc it back over your head.',
       'Keep your front knee bent as you exhale, and breathe into your left ribs.',

@@ -116,7 +116,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Reach your fingers toward your feet, palms facing in.',
       'Look slightly ahead and keep breathing, rising a little on each inhale.',
     ],
-    cues: ['Think long, more than high.', 'Reach back through your toes.', 'Keep the back of your neck long.'],
+    cues: ['Think long, more than high.', 'Reach back through your toes.', 'Look at the mat just ahead of you.'],
     commonMistakes: ['The knees bend to get the feet higher.', 'The chin lifts and the breath stops.'],
     modifications: [
       'Easier: Keep your feet on the mat and lift only your chest and arms.',

@@ -82,7 +82,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     defaultSec: 45,
     metPerMin: 2.3,
     guidance: 'A kneeling stretch with your hips high and your chest low. It opens your shoulders and upper back.',
-    setupCue: 'Come onto your hands and knees.',
+    setupCue: 'From all fours, walk your hands forward.',
     instructions: [
       'Start on your hands and knees, with your hips above your knees.',
       'Exhale and walk your hands forward, keeping your hips where they are.',
@@ -119,7 +119,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Rest your fingertips on the mat in front of you, and inhale to lift your chest.',
       'Exhale and let your hips settle. Come out if you feel it in your knee.',
     ],
-    cues: ['Keep your hips level.', 'Reach your back leg straight behind you.', 'Breathe into your outer hip.'],
+    cues: ['Let both hips sink evenly.', 'Reach your back leg straight behind you.', 'Breathe into your outer hip.'],
     commonMistakes: [
       'The weight rolls onto the hip of the bent leg.',
       'The front shin is forced forward, which strains the knee.',

@@ -25,7 +25,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Lift your chest and look gently up toward your hands.',
       'Exhale and float your arms back down the same way.',
     ],
-    cues: ['Inhale to rise, exhale to lower.', 'Reach up from your waist.', 'Keep your ribs soft.'],
+    cues: ['Inhale to rise, exhale to lower.', 'Reach up from your waist.', 'Soften your ribs as you reach.'],
     commonMistakes: ['The ribs push forward and the lower back arches.', 'The shoulders creep up toward the ears.'],
     modifications: [
       'Easier: Keep your arms in a wide V and look straight ahead.',
@@ -112,9 +112,9 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.3,
     guidance:
       'A wide standing pose with both legs straight. It stretches your inner thigh and side body and opens your chest.',
-    setupCue: 'Step your feet wide and turn your front foot out.',
+    setupCue: 'Stand wide on straight legs, front foot turned out.',
     instructions: [
-      'Step your feet wide. Turn your left foot out and your right foot slightly in.',
+      'Stand with your feet about a leg’s length apart. Point your left toes to the end of the mat and angle your right toes in.',
       'Inhale and lift your arms to shoulder height, keeping both legs straight.',
       'Exhale, reach out over your left leg and lower your left hand to your shin.',
       'Reach your right arm straight up, turn your chest open and breathe steadily.',
