@@ -1,0 +1,35 @@
+import type { Unsubscribe } from '@/types/common';
+import type { Entitlement, ProductId } from '@/types/entitlement';
+
+export interface StoreProduct {
+  id: ProductId;
+  /** The billed amount, formatted by the store in the user's currency. */
+  displayPrice: string;
+}
+
+export interface ProductListing {
+  /** A product that the store does not know is omitted. Never empty. */
+  products: StoreProduct[];
+  /** True if buying Yearly starts with the free trial. */
+  trialEligible: boolean;
+}
+
+/** `pending` awaits an approval or a payment outside the app, and completes through `subscribeToChanges`. */
+export type PurchaseResult =
+  { status: 'purchased'; entitlement: Entitlement } | { status: 'pending' | 'cancelled' | 'refused' };
+
+export type RestoreResult = { status: 'completed'; entitlement: Entitlement } | { status: 'cancelled' };
+
+/** The app stores' billing. Every call rejects when the store is unreachable, and none has a timeout. */
+export interface PurchaseService {
+  getProducts(): Promise<ProductListing>;
+  /** Shows the store's payment sheet. */
+  purchase(productId: ProductId): Promise<PurchaseResult>;
+  /** May show the store's sign-in prompt, so only a tap on Restore may call it. */
+  restore(): Promise<RestoreResult>;
+  getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's subscription page, at `productId` where the store supports that. */
+  openManagement(productId?: ProductId): Promise<void>;
+  /** Calls `listener` when the store reports a renewal, a refund or a purchase that completed late. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
+}
