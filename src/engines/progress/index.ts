@@ -1,4 +1,6 @@
+export { getMonthStart, listMonthWeeks, shiftMonth } from './calendar';
 export { calculateKcal } from './calories';
+export { type Insight, listInsights } from './insights';
 export {
   findNextMilestone,
   listMilestoneProgress,
@@ -8,3 +10,4 @@ export {
   type ProgressTotals,
 } from './milestones';
 export { calculateStreak, type StreakInput } from './streak';
+export { type DayActivity, summarizeWeek, type WeekSummary } from './weekSummary';

@@ -1,0 +1,3 @@
+export { parseWeightKg } from './parseWeight';
+export { buildWeightTrend, type WeightTrend } from './trend';
+export { toDisplayWeight } from './units';
