@@ -1,4 +1,4 @@
-import { rankByStepSec } from '@/engines/plan';
+import { rankByStepSec } from '@/engines/plan/sessionSummary';
 import type { LocalDate } from '@/types/common';
 import type { FocusArea, Style } from '@/types/movement';
 import type { RunStep } from '@/types/run';
