@@ -1,3 +1,9 @@
+export { getOfferedLevel, LEVEL_OFFER_ANSWER_COUNT } from './feedback';
+export { generateSessionPlan } from './generateSessionPlan';
+export { listNarrowingSettings, type NarrowingSetting } from './pool';
 export { getCoverMovementId, getSessionIntensity, listSessionStyles } from './sessionSummary';
+export { replaceExcludedSteps, type StepChange } from './swap/replaceExcludedSteps';
+export { listSwapCandidates, swapStep } from './swap/swapStep';
 export { calculateTotalSec, estimateMinutes, getTransitionSec, sumStepSec } from './timing';
 export type { PlanConstraints, PlanProfile, PlanRequest, RecentSession } from './types';
+export { createPlanVariant } from './variants';

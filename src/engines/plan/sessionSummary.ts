@@ -1,5 +1,5 @@
 import { findMovement } from '@/catalog/movements';
-import type { Movement, Style } from '@/types/movement';
+import type { FocusArea, Movement, Style } from '@/types/movement';
 import type { SessionIntensity, Step } from '@/types/plan';
 
 /** Bounds on the main phase's mean movement intensity. */
@@ -32,6 +32,11 @@ export function listSessionStyles(steps: readonly Step[]): Style[] {
   return rankByStepSec(steps, (movement) => [movement.style]).map(({ key }) => key);
 }
 
+/** Returns the primary focus with the most main time. */
+export function getLeadingFocus(steps: readonly Step[]): FocusArea {
+  return rankByStepSec(listMainSteps(steps), (movement) => [movement.focus[0]])[0]?.key ?? 'full_body';
+}
+
 /** Returns the mean movement intensity weighted by step time, or 0 when no step is in the catalog. */
 export function calculateMeanIntensity(steps: readonly Step[]): number {
   let weightedSum = 0;
@@ -55,7 +60,7 @@ export function getSessionIntensity(steps: readonly Step[]): SessionIntensity {
 export function getCoverMovementId(steps: readonly Step[]): string {
   const mainSteps = listMainSteps(steps);
   const [leadingStyle] = listSessionStyles(mainSteps);
-  const leadingFocus = rankByStepSec(mainSteps, (movement) => [movement.focus[0]])[0]?.key;
+  const leadingFocus = getLeadingFocus(steps);
   const scoreCover = (movement: Movement) =>
     movement.intensity + (movement.style === leadingStyle ? 2 : 0) + (movement.focus[0] === leadingFocus ? 2 : 0);
   const [coverMovement] = mainSteps

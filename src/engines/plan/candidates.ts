@@ -1,0 +1,69 @@
+import type { SequenceEntry } from '@/catalog/sequenceEntries';
+import type { Movement, Phase, Position } from '@/types/movement';
+
+import { roundStepSec } from './durations';
+import type { SessionSpec } from './sessionSpec';
+import { countSides, loadsWrists, STRENUOUS_INTENSITY } from './stepRules';
+import { SAME_POSITION_TRANSITION_SEC } from './timing';
+
+const RANDOM_SCORE_RANGE = 2.5;
+/** For each unit between a movement's intensity and the phase's target. */
+const INTENSITY_PENALTY = 1.6;
+const WARM_UP_INTENSITY = 1.3;
+const COOL_DOWN_INTENSITY = 1;
+
+/** A class opens standing, seated or on the back, and closes on the floor. */
+const POSITION_PENALTIES: Record<Phase, Partial<Record<Position, number>>> = {
+  warm_up: { prone: 3, side_lying: 3, kneeling: 1 },
+  main: {},
+  cool_down: { standing: 10, prone: 1 },
+};
+
+/** Steps grow with the session, so that a long one is unhurried and not merely a longer list. */
+const BASE_TARGET_SEC = 600;
+const STEP_GROWTH_PER_MINUTE = 0.012;
+
+/** Short enough for three or four steps to fit in one wrist-loading run. */
+const MAX_WRIST_STEP_SEC = 40;
+const MAX_WRIST_SIDE_SEC = 30;
+
+export interface Candidate extends SequenceEntry {
+  score: number;
+  /** The time that the entry adds to a session: all sides, with their shortest transitions. */
+  costSec: number;
+  wristSec: number;
+  isPriority: boolean;
+}
+
+function getPreferredSec(movement: Movement, spec: SessionSpec): number {
+  if (loadsWrists(movement)) {
+    return Math.min(movement.defaultSec, movement.unilateral ? MAX_WRIST_SIDE_SEC : MAX_WRIST_STEP_SEC);
+  }
+  const isDemanding = movement.intensity >= STRENUOUS_INTENSITY || movement.intensity > spec.targetIntensity;
+  const extraMinutes = Math.max(0, spec.targetSec - BASE_TARGET_SEC) / 60;
+  return movement.defaultSec * (isDemanding ? 1 : 1 + extraMinutes * STEP_GROWTH_PER_MINUTE);
+}
+
+/** Scores the pool of `phase`. Each call draws new random offsets. */
+export function listCandidates(spec: SessionSpec, phase: Phase): Candidate[] {
+  const targetIntensity = { warm_up: WARM_UP_INTENSITY, main: spec.targetIntensity, cool_down: COOL_DOWN_INTENSITY }[
+    phase
+  ];
+  return spec.pool[phase].map((movement) => {
+    const sec = roundStepSec(getPreferredSec(movement, spec), movement);
+    const score =
+      spec.scoreMovement(movement, phase) +
+      spec.random() * RANDOM_SCORE_RANGE -
+      Math.abs(movement.intensity - targetIntensity) * INTENSITY_PENALTY -
+      (POSITION_PENALTIES[phase][movement.position] ?? 0);
+    return {
+      movement,
+      phase,
+      sec,
+      score,
+      costSec: (sec + SAME_POSITION_TRANSITION_SEC) * countSides(movement),
+      wristSec: loadsWrists(movement) ? sec * countSides(movement) : 0,
+      isPriority: phase === 'main' && spec.isPriority(movement),
+    };
+  });
+}

@@ -1,0 +1,27 @@
+import { type Style, STYLES } from '@/types/movement';
+import { addDaysToDate, DAYS_PER_WEEK } from '@/utils/localDate';
+
+import type { PlanRequest, RecentSession } from './types';
+
+function sortNewestFirst(sessions: RecentSession[], request: PlanRequest): RecentSession[] {
+  return sessions
+    .filter((session) => session.date <= request.date)
+    .sort((first, second) => Number(second.date > first.date) - Number(second.date < first.date));
+}
+
+/** Returns the completed sessions up to the request's date, newest first. */
+export function listCompletedSessions(request: PlanRequest): RecentSession[] {
+  return sortNewestFirst(request.recentSessions, request);
+}
+
+/** Returns the completed and the planned sessions up to the request's date, newest first. */
+export function listPrecedingSessions(request: PlanRequest): RecentSession[] {
+  return sortNewestFirst([...(request.plannedSessions ?? []), ...request.recentSessions], request);
+}
+
+/** Returns the styles that none of `sessions` had in the last 7 days, or no style when those days had no session. */
+export function listMissingStyles(sessions: RecentSession[], request: PlanRequest): Style[] {
+  const firstDate = addDaysToDate(request.date, -DAYS_PER_WEEK);
+  const recentStyles = sessions.filter((session) => session.date >= firstDate).flatMap((session) => session.styles);
+  return recentStyles.length > 0 ? STYLES.filter((style) => !recentStyles.includes(style)) : [];
+}

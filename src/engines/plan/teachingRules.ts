@@ -1,0 +1,101 @@
+import { getMovement } from '@/catalog/movements';
+import type { Movement, Phase } from '@/types/movement';
+import type { Step } from '@/types/plan';
+
+import { calculateMeanIntensity, listMainSteps } from './sessionSummary';
+import { isFloorStandingChange, sumStepSec } from './timing';
+
+export const MAX_FLOOR_STANDING_CHANGES = 2;
+const MAX_POSITION_CHANGE_SHARE = 0.35;
+const MIN_PRIORITY_SHARE = 0.5;
+const WARM_UP_SHARE_RANGE = { min: 0.12, max: 0.22 };
+const COOL_DOWN_SHARE_RANGE = { min: 0.1, max: 0.2 };
+
+export const TEACHING_RULES = [
+  'phase_shares',
+  'intensity_curve',
+  'position_blocks',
+  'floor_standing_changes',
+  'side_lying_order',
+  'goal_share',
+] as const;
+export type TeachingRule = (typeof TEACHING_RULES)[number];
+
+function filterByPhase(steps: readonly Step[], phase: Phase): Step[] {
+  return steps.filter((step) => step.phase === phase);
+}
+
+function hasPhaseShare(steps: readonly Step[], phase: Phase, range: { min: number; max: number }): boolean {
+  const share = sumStepSec(filterByPhase(steps, phase)) / sumStepSec(steps);
+  return share >= range.min && share <= range.max;
+}
+
+/** Returns the sum of intensity times seconds in each third of the step time. */
+function sumIntensityByThird(steps: readonly Step[]): number[] {
+  const thirdSec = sumStepSec(steps) / 3;
+  const sums = [0, 0, 0];
+  let startSec = 0;
+  for (const step of steps) {
+    const { intensity } = getMovement(step.movementId);
+    for (let index = 0; index < sums.length; index++) {
+      const overlapSec = Math.min(startSec + step.sec, (index + 1) * thirdSec) - Math.max(startSec, index * thirdSec);
+      if (overlapSec > 0) sums[index] += overlapSec * intensity;
+    }
+    startSec += step.sec;
+  }
+  return sums;
+}
+
+/** The main phase is more intense than the other two, and so is the middle third of the session. */
+function peaksInMiddle(steps: readonly Step[]): boolean {
+  const getPhaseIntensity = (phase: Phase) => calculateMeanIntensity(filterByPhase(steps, phase));
+  const [firstThird, middleThird, lastThird] = sumIntensityByThird(steps);
+  return (
+    middleThird > Math.max(firstThird, lastThird) &&
+    getPhaseIntensity('main') > Math.max(getPhaseIntensity('warm_up'), getPhaseIntensity('cool_down'))
+  );
+}
+
+function countChanges(steps: readonly Step[], isChange: (previous: Movement, current: Movement) => boolean): number {
+  const movements = steps.map((step) => getMovement(step.movementId));
+  return movements.filter((movement, index) => index > 0 && isChange(movements[index - 1], movement)).length;
+}
+
+/** Returns the share of step changes that change the body position. */
+export function calculatePositionChangeShare(steps: readonly Step[]): number {
+  return countChanges(steps, (previous, current) => previous.position !== current.position) / (steps.length - 1);
+}
+
+function turnsOverOncePerBlock(steps: readonly Step[]): boolean {
+  const isSideLying = (step: Step) => getMovement(step.movementId).position === 'side_lying';
+  return !steps.some(
+    (step, index) =>
+      step.side === 'left' && steps[index - 1]?.side === 'right' && isSideLying(step) && isSideLying(steps[index - 1]),
+  );
+}
+
+/** Returns the share of the main time that goes to movements that match `predicate`. */
+export function calculateMainShare(steps: readonly Step[], predicate: (movement: Movement) => boolean): number {
+  const mainSteps = listMainSteps(steps);
+  return sumStepSec(mainSteps.filter((step) => predicate(getMovement(step.movementId)))) / sumStepSec(mainSteps);
+}
+
+/** Every step must be in the catalog. `servesGoal` selects the movements that must get half of the main time. */
+export function listBrokenTeachingRules(
+  steps: readonly Step[],
+  servesGoal: (movement: Movement) => boolean,
+): TeachingRule[] {
+  const floorStandingChangeCount = countChanges(steps, (previous, current) =>
+    isFloorStandingChange(previous.position, current.position),
+  );
+  const results: Record<TeachingRule, boolean> = {
+    phase_shares:
+      hasPhaseShare(steps, 'warm_up', WARM_UP_SHARE_RANGE) && hasPhaseShare(steps, 'cool_down', COOL_DOWN_SHARE_RANGE),
+    intensity_curve: peaksInMiddle(steps),
+    position_blocks: calculatePositionChangeShare(steps) <= MAX_POSITION_CHANGE_SHARE,
+    floor_standing_changes: floorStandingChangeCount <= MAX_FLOOR_STANDING_CHANGES,
+    side_lying_order: turnsOverOncePerBlock(steps),
+    goal_share: calculateMainShare(steps, servesGoal) >= MIN_PRIORITY_SHARE,
+  };
+  return TEACHING_RULES.filter((rule) => !results[rule]);
+}
