@@ -1,6 +1,9 @@
 import type { Unsubscribe } from '@/types/common';
 import type { Entitlement, ProductId } from '@/types/entitlement';
 
+/** The length of Yearly's free trial, as configured in both stores. */
+export const TRIAL_DAY_COUNT = 3;
+
 export interface StoreProduct {
   id: ProductId;
   /** The billed amount, formatted by the store in the user's currency. */

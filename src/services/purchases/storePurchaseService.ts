@@ -1,0 +1,100 @@
+import { requireNativeModule } from 'expo';
+
+import { type Entitlement, PRODUCT_IDS, type ProductId } from '@/types/entitlement';
+import { logFailure } from '@/utils/logFailure';
+
+import type { Clock } from '../clock/Clock';
+import { deriveEntitlement } from './deriveEntitlement';
+import {
+  type NativeBillingModule,
+  productRecordsSchema,
+  purchaseOutcomeSchema,
+  type PurchaseRecord,
+  purchaseRecordsSchema,
+  syncOutcomeSchema,
+} from './NativeBillingModule';
+import type { ProductListing, PurchaseResult, PurchaseService } from './PurchaseService';
+import { type SelectedOffer, selectOffers } from './selectOffers';
+
+const SUBSCRIPTION_IDS: ProductId[] = [PRODUCT_IDS.weekly, PRODUCT_IDS.yearly];
+const ONE_TIME_IDS: ProductId[] = [PRODUCT_IDS.lifetime];
+
+/** Implements `PurchaseService` on StoreKit 2 and Google Play Billing. */
+export function createStorePurchaseService(
+  clock: Clock,
+  nativeModule = requireNativeModule<NativeBillingModule>('StoreBilling'),
+): PurchaseService {
+  // A purchase uses the offer that the Paywall last showed, so that the user gets the terms that she read.
+  let listedOffers: SelectedOffer[] = [];
+
+  async function getProducts(): Promise<ProductListing> {
+    const records = productRecordsSchema.parse(await nativeModule.queryProducts(SUBSCRIPTION_IDS, ONE_TIME_IDS));
+    const offers = selectOffers(records);
+    if (offers.length === 0) throw new Error('The store lists none of PRODUCT_IDS.');
+
+    listedOffers = offers;
+    return {
+      products: offers.map(({ id, displayPrice }) => ({ id, displayPrice })),
+      trialEligible: offers.some(({ includesTrial }) => includesTrial),
+    };
+  }
+
+  /** Google Play refunds a purchase that stays unacknowledged for 3 days, so every query retries this. */
+  function acknowledgeInBackground(purchases: PurchaseRecord[]): void {
+    for (const { productId, state, unacknowledgedToken } of purchases) {
+      if (state !== 'purchased' || !unacknowledgedToken) continue;
+      nativeModule
+        .acknowledgePurchase?.(unacknowledgedToken)
+        .catch((error: unknown) => logFailure(`Acknowledging "${productId}"`, error));
+    }
+  }
+
+  async function queryPurchases(): Promise<PurchaseRecord[]> {
+    const purchases = purchaseRecordsSchema.parse(await nativeModule.queryPurchases());
+    acknowledgeInBackground(purchases);
+    return purchases;
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    return deriveEntitlement(await queryPurchases(), clock.getNow());
+  }
+
+  async function purchase(productId: ProductId): Promise<PurchaseResult> {
+    if (listedOffers.length === 0) await getProducts();
+    const offer = listedOffers.find(({ id }) => id === productId);
+    if (!offer) return { status: 'refused' };
+
+    const outcome = purchaseOutcomeSchema.parse(
+      await nativeModule.purchaseProduct(productId, SUBSCRIPTION_IDS.includes(productId), offer.token),
+    );
+    return outcome.status === 'completed' ? settlePurchase(outcome.purchases) : { status: outcome.status };
+  }
+
+  async function settlePurchase(reportedPurchases: PurchaseRecord[]): Promise<PurchaseResult> {
+    acknowledgeInBackground(reportedPurchases);
+    // StoreKit can answer with an old, expired transaction. A query then decides, as it does for an owned product.
+    const newPurchases = reportedPurchases.filter(({ expiresAt }) => !expiresAt || expiresAt > clock.getNow());
+    const purchases = newPurchases.length > 0 ? newPurchases : await queryPurchases();
+
+    const entitlement = deriveEntitlement(purchases, clock.getNow());
+    if (entitlement.premiumActive) return { status: 'purchased', entitlement };
+    return { status: purchases.some(({ state }) => state === 'pending') ? 'pending' : 'refused' };
+  }
+
+  return {
+    getProducts,
+    getEntitlement,
+    purchase,
+    async restore() {
+      const status = syncOutcomeSchema.parse(await nativeModule.syncPurchases());
+      return status === 'cancelled' ? { status } : { status, entitlement: await getEntitlement() };
+    },
+    async openManagement(productId) {
+      await nativeModule.openManagement(productId && SUBSCRIPTION_IDS.includes(productId) ? productId : null);
+    },
+    subscribeToChanges(listener) {
+      const subscription = nativeModule.addListener('onPurchasesChanged', listener);
+      return () => subscription.remove();
+    },
+  };
+}
