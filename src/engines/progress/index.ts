@@ -9,5 +9,5 @@ export {
   type MilestoneProgress,
   type ProgressTotals,
 } from './milestones';
-export { calculateStreak, type StreakInput } from './streak';
+export { calculateStreak, listMissedWindows, type StreakInput } from './streak';
 export { type DayActivity, summarizeWeek, type WeekSummary } from './weekSummary';

@@ -18,16 +18,32 @@ interface StreakWindow {
 }
 
 /** Returns the number of distinct log dates after the last missed window (docs/progress.md). */
-export function calculateStreak({ logDates, schedules, quotaExhaustedDates, today }: StreakInput): number {
-  const logDays = new Set(logDates.map(toEpochDay));
-  const quotaExhaustedDays = new Set(quotaExhaustedDates.map(toEpochDay));
+export function calculateStreak(input: StreakInput): number {
+  const logDays = new Set(input.logDates.map(toEpochDay));
+  const [lastMissedWindow] = iterateMissedWindows(input, logDays);
+  return lastMissedWindow ? [...logDays].filter((day) => day > lastMissedWindow.lastDay).length : logDays.size;
+}
 
-  for (const { firstDay, lastDay } of iterateEndedWindows(schedules, toEpochDay(today))) {
+/** Returns the missed windows whose last day is `startDate` or later, oldest first. */
+export function listMissedWindows(input: StreakInput, startDate: LocalDate): StreakWindow[] {
+  const startDay = toEpochDay(startDate);
+  const missedWindows: StreakWindow[] = [];
+  for (const missedWindow of iterateMissedWindows(input, new Set(input.logDates.map(toEpochDay)))) {
+    if (missedWindow.lastDay < startDay) break;
+    missedWindows.unshift(missedWindow);
+  }
+  return missedWindows;
+}
+
+/** Yields the windows that ended with no log and no exemption, newest first. */
+function* iterateMissedWindows(input: StreakInput, logDays: Set<number>): Generator<StreakWindow> {
+  const quotaExhaustedDays = new Set(input.quotaExhaustedDates.map(toEpochDay));
+
+  for (const { firstDay, lastDay } of iterateEndedWindows(input.schedules, toEpochDay(input.today))) {
     if (hasDayInRange(logDays, firstDay, lastDay)) continue;
     if (hasDayInRange(quotaExhaustedDays, getMondayOnOrBefore(firstDay), firstDay)) continue;
-    return [...logDays].filter((day) => day > lastDay).length;
+    yield { firstDay, lastDay };
   }
-  return logDays.size;
 }
 
 /** Yields the windows that ended before `currentDay` and before their schedule was replaced, newest first. */
