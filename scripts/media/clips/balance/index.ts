@@ -1,0 +1,2 @@
+export { birdDog } from './birdDog';
+export { tree } from './tree';

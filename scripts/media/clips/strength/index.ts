@@ -1,0 +1,1 @@
+export { sidePlank } from './sidePlank';

@@ -1,0 +1,104 @@
+/** Z-buffered scanline rasterizer. It records which triangle is visible at each sample and does no shading. */
+
+export interface VisibilityBuffer {
+  width: number;
+  height: number;
+  /** 1 / distance along the view axis, so a larger value is nearer. */
+  inverseDepths: Float32Array;
+  triangles: Int32Array;
+  /** The written samples of row `y` lie from `rowStarts[y]` up to but excluding `rowEnds[y]`. */
+  rowStarts: Int32Array;
+  rowEnds: Int32Array;
+}
+
+export const NO_TRIANGLE = -1;
+
+export function createVisibilityBuffer(width: number, height: number): VisibilityBuffer {
+  return {
+    width,
+    height,
+    inverseDepths: new Float32Array(width * height),
+    triangles: new Int32Array(width * height).fill(NO_TRIANGLE),
+    rowStarts: new Int32Array(height).fill(width),
+    rowEnds: new Int32Array(height),
+  };
+}
+
+export function clearVisibilityBuffer({
+  width,
+  height,
+  inverseDepths,
+  triangles,
+  rowStarts,
+  rowEnds,
+}: VisibilityBuffer): void {
+  for (let y = 0; y < height; y++) {
+    inverseDepths.fill(0, y * width + rowStarts[y], y * width + rowEnds[y]);
+    triangles.fill(NO_TRIANGLE, y * width + rowStarts[y], y * width + rowEnds[y]);
+  }
+  rowStarts.fill(width);
+  rowEnds.fill(0);
+}
+
+/** Returns the x at which the edge between the vertices at offsets `from` and `to` crosses the height `y`. */
+function intersectEdge(vertices: Float32Array, from: number, to: number, y: number): number {
+  return (
+    vertices[from] +
+    ((vertices[to] - vertices[from]) * (y - vertices[from + 1])) / (vertices[to + 1] - vertices[from + 1])
+  );
+}
+
+/**
+ * Draws the triangles that are counterclockwise on the screen. `vertices` holds x, y and inverse depth, with samples
+ * at integer coordinates and +y down. A sample behind `floorInverseDepths[y]` is hidden.
+ */
+export function rasterizeTriangles(
+  buffer: VisibilityBuffer,
+  vertices: Float32Array,
+  indices: Uint32Array,
+  floorInverseDepths: Float32Array,
+): void {
+  const { width, height, inverseDepths, triangles, rowStarts, rowEnds } = buffer;
+  for (let triangle = 0; triangle < indices.length / 3; triangle++) {
+    const a = indices[triangle * 3] * 3;
+    const b = indices[triangle * 3 + 1] * 3;
+    const c = indices[triangle * 3 + 2] * 3;
+    const abX = vertices[b] - vertices[a];
+    const abY = vertices[b + 1] - vertices[a + 1];
+    const acX = vertices[c] - vertices[a];
+    const acY = vertices[c + 1] - vertices[a + 1];
+    const area = abX * acY - acX * abY;
+    if (area >= 0) continue;
+
+    const abDepth = vertices[b + 2] - vertices[a + 2];
+    const acDepth = vertices[c + 2] - vertices[a + 2];
+    const depthPerX = (abDepth * acY - acDepth * abY) / area;
+    const depthPerY = (acDepth * abX - abDepth * acX) / area;
+    const originDepth = vertices[a + 2] - depthPerX * vertices[a] - depthPerY * vertices[a + 1];
+
+    let top = abY < 0 ? b : a;
+    let bottom = a + b - top;
+    if (vertices[c + 1] < vertices[top + 1]) top = c;
+    else if (vertices[c + 1] > vertices[bottom + 1]) bottom = c;
+    const middle = a + b + c - top - bottom;
+
+    const endY = Math.min(height, Math.ceil(vertices[bottom + 1])) | 0;
+    for (let y = Math.max(0, Math.ceil(vertices[top + 1])) | 0; y < endY; y++) {
+      const longEdgeX = intersectEdge(vertices, top, bottom, y);
+      const shortEdgeX =
+        y < vertices[middle + 1] ? intersectEdge(vertices, top, middle, y) : intersectEdge(vertices, middle, bottom, y);
+      const startX = Math.max(0, Math.min(Math.ceil(longEdgeX) | 0, Math.ceil(shortEdgeX) | 0));
+      const endX = Math.min(width, Math.max(Math.ceil(longEdgeX) | 0, Math.ceil(shortEdgeX) | 0));
+      if (startX < rowStarts[y]) rowStarts[y] = startX;
+      if (endX > rowEnds[y]) rowEnds[y] = endX;
+      const rowDepth = originDepth + depthPerY * y;
+      const floorDepth = floorInverseDepths[y];
+      for (let x = startX, sample = y * width + startX; x < endX; x++, sample++) {
+        const inverseDepth = rowDepth + depthPerX * x;
+        if (inverseDepth <= inverseDepths[sample] || inverseDepth <= floorDepth) continue;
+        inverseDepths[sample] = inverseDepth;
+        triangles[sample] = triangle;
+      }
+    }
+  }
+}

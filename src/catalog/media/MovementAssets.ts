@@ -1,0 +1,5 @@
+/** Metro asset ids. */
+export interface MovementAssets {
+  video: number;
+  still: number;
+}

@@ -1,0 +1,3 @@
+// Only Metro and Jest can load these modules, so the catalog's own index must not import them.
+export { getCoachPortrait, type CoachCrop, type CoachExpression } from './coach';
+export { getMovementStill, getMovementVideo } from './movements';
