@@ -1,4 +1,3 @@
-import { z } from 'zod';
 
 import { type Clock, systemClock } from '@/services/clock/Clock';
 import { createNotificationId } from '@/services/reminders/notificationId';
@@ -9,6 +8,7 @@ import {
   type ReminderScheduler,
 } from '@/services/reminders/ReminderScheduler';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
+import { z } from 'zod';
 
 import { createPersistedState } from './persistedState';
 

@@ -1,6 +1,6 @@
+import { type KeyValueStore, readStoredValue, writeStoredValue } from '@/storage/KeyValueStore';
 import type { z } from 'zod';
 
-import { type KeyValueStore, readStoredValue, writeStoredValue } from '@/storage/KeyValueStore';
 
 interface PersistedState<State> {
   get(): State;

@@ -9,6 +9,10 @@ export const PRODUCT_IDS = {
 } as const;
 export type ProductId = (typeof PRODUCT_IDS)[keyof typeof PRODUCT_IDS];
 
+export function isSubscription(productId: ProductId | undefined): boolean {
+  return productId === PRODUCT_IDS.weekly || productId === PRODUCT_IDS.yearly;
+}
+
 const entitlementSchema = z.object({
   premiumActive: z.boolean(),
   productId: z.enum(PRODUCT_IDS).optional(),

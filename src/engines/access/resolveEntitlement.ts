@@ -1,4 +1,4 @@
-import type { Entitlement, EntitlementCache } from '@/types/entitlement';
+import { type Entitlement, type EntitlementCache, isSubscription } from '@/types/entitlement';
 
 interface EntitlementInput {
   /** Null when the store is unreachable. */
@@ -15,6 +15,6 @@ export function resolveEntitlement({ storeEntitlement, cache, now }: Entitlement
   if (!cache) return { premiumActive: false, verificationFailed: true };
   if (!cache.premiumActive) return { premiumActive: false, verificationFailed: false };
 
-  const isExpired = cache.expiresAt !== undefined && cache.expiresAt <= now;
+  const isExpired = cache.expiresAt === undefined ? isSubscription(cache.productId) : cache.expiresAt <= now;
   return { premiumActive: !isExpired, verificationFailed: isExpired };
 }

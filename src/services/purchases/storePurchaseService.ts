@@ -1,9 +1,8 @@
 import { requireNativeModule } from 'expo';
 
-import { type Entitlement, PRODUCT_IDS, type ProductId } from '@/types/entitlement';
+import { type Entitlement, isSubscription, PRODUCT_IDS, type ProductId } from '@/types/entitlement';
 import { logFailure } from '@/utils/logFailure';
 
-import type { Clock } from '../clock/Clock';
 import { deriveEntitlement } from './deriveEntitlement';
 import {
   type NativeBillingModule,
@@ -15,9 +14,10 @@ import {
 } from './NativeBillingModule';
 import type { ProductListing, PurchaseResult, PurchaseService } from './PurchaseService';
 import { type SelectedOffer, selectOffers } from './selectOffers';
+import type { Clock } from '../clock/Clock';
 
-const SUBSCRIPTION_IDS: ProductId[] = [PRODUCT_IDS.weekly, PRODUCT_IDS.yearly];
-const ONE_TIME_IDS: ProductId[] = [PRODUCT_IDS.lifetime];
+const SUBSCRIPTION_IDS = Object.values(PRODUCT_IDS).filter(isSubscription);
+const ONE_TIME_IDS = [PRODUCT_IDS.lifetime];
 
 /** Implements `PurchaseService` on StoreKit 2 and Google Play Billing. */
 export function createStorePurchaseService(
@@ -65,7 +65,7 @@ export function createStorePurchaseService(
     if (!offer) return { status: 'refused' };
 
     const outcome = purchaseOutcomeSchema.parse(
-      await nativeModule.purchaseProduct(productId, SUBSCRIPTION_IDS.includes(productId), offer.token),
+      await nativeModule.purchaseProduct(productId, isSubscription(productId), offer.token),
     );
     return outcome.status === 'completed' ? settlePurchase(outcome.purchases) : { status: outcome.status };
   }
@@ -90,7 +90,7 @@ export function createStorePurchaseService(
       return status === 'cancelled' ? { status } : { status, entitlement: await getEntitlement() };
     },
     async openManagement(productId) {
-      await nativeModule.openManagement(productId && SUBSCRIPTION_IDS.includes(productId) ? productId : null);
+      await nativeModule.openManagement(productId && isSubscription(productId) ? productId : null);
     },
     subscribeToChanges(listener) {
       const subscription = nativeModule.addListener('onPurchasesChanged', listener);
