@@ -6,7 +6,7 @@ import { computeCenterOfMass, computeOverhang } from '../rig/balance';
 import { CHANNELS } from '../rig/channels';
 import { locateLandmark, type Landmark } from '../rig/landmarks';
 import { computeSkeleton, listBones, type Skeleton } from '../rig/skeleton';
-import { locateSurfacePoint } from '../rig/surfacePoints';
+import { formatSelfContact, locateSurfacePoint } from '../rig/surfacePoints';
 import type { SolvedFrame, Timeline } from '../rig/timeline';
 
 type PosedFrame = SolvedFrame & { skeleton: Skeleton };
@@ -25,8 +25,8 @@ function* measureContacts(frames: PosedFrame[]): Generator<Measurement> {
       yield { name: 'driftMm', value: position.distanceTo(origin) * 1000, location };
     }
     for (const selfContact of constraints.selfContacts) {
-      const [first, second] = selfContact.map((name) => locateSurfacePoint(skeleton, name));
-      const location = `${formatTime(time)}, ${selfContact.join(' to ')}`;
+      const [first, second] = selfContact.map((point) => locateSurfacePoint(skeleton, point));
+      const location = `${formatTime(time)}, ${formatSelfContact(selfContact)}`;
       yield { name: 'contactGapMm', value: first.distanceTo(second) * 1000, location };
     }
   }

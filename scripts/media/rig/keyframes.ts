@@ -2,11 +2,11 @@
 import { Vector3 } from '../math';
 import { findStandingBalanceTarget } from './balance';
 import { encodePose, extendPose, type PoseVector } from './channels';
-import type { Clip, Keyframe, Limb, Pose } from './format';
+import type { Clip, Keyframe, Limb, Pose, SelfContact } from './format';
 import { CONTACTS, locateLandmark, type Landmark } from './landmarks';
 import { computeSkeleton, findLimb, getBone } from './skeleton';
 import { groundPose, solvePose, type Constraints } from './solver';
-import { isSurfacePointName } from './surfacePoints';
+import { resolveSurfacePoint } from './surfacePoints';
 
 export interface SolvedKeyframe extends Pick<Keyframe, 'steppingLimbs' | 'slidingLimbs' | 'breath'> {
   authored: PoseVector;
@@ -26,11 +26,9 @@ function isReleased(landmark: Landmark, { steppingLimbs, slidingLimbs }: Keyfram
 }
 
 /** The CLI runs without a type check, so a misspelled name would otherwise fail inside the solver. */
-function validateContacts(clipId: string, { contacts = [], selfContacts = [] }: Pose): void {
+function validateContacts(clipId: string, { contacts = [] }: Pose): void {
   if (contacts.length === 0) throw new Error(`Clip "${clipId}" has a keyframe with no contacts`);
-  const unknownName =
-    contacts.find((name) => !Object.hasOwn(CONTACTS, name)) ??
-    selfContacts.flat().find((name) => !isSurfacePointName(name));
+  const unknownName = contacts.find((name) => !Object.hasOwn(CONTACTS, name));
   if (unknownName) throw new Error(`Clip "${clipId}" has the unknown contact "${unknownName}"`);
 }
 
@@ -52,10 +50,15 @@ function rollPose(pose: PoseVector, previousPose: PoseVector, landmarks: Landmar
   return pose.with(0, pose[0] + translation.x / totalWeight).with(2, pose[2] + translation.z / totalWeight);
 }
 
+function isFlatPalmContact(points: SelfContact): boolean {
+  const hasPalm = points.includes('leftPalm') || points.includes('rightPalm');
+  return hasPalm && points.every((point) => resolveSurfacePoint(point).normal);
+}
+
 /** Solves `authored`, and stores the position of each newly pinned landmark in `constraints.floor`. */
 function solveKeyframe(authored: PoseVector, constraints: Constraints, previous?: SolvedKeyframe): PoseVector {
   const { floor, selfContacts } = constraints;
-  const alignedContacts = selfContacts.filter((names) => names.some((name) => name.endsWith('Palm')));
+  const alignedContacts = selfContacts.filter(isFlatPalmContact);
   let pose = solvePose(groundPose(authored, constraints), { ...constraints, alignedContacts });
   if (previous && ![...floor.values()].some(Boolean)) {
     pose = rollPose(pose, previous.pose, [...previous.constraints.floor.keys(), ...floor.keys()]);

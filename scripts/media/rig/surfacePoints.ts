@@ -11,10 +11,11 @@ import {
   type SpineBone,
 } from './skeleton';
 
-interface SurfacePoint {
+/** `offset` and `normal` are in the space of `bone`: +X left, +Z forward, and -Y along a limb. */
+export interface SurfacePoint {
   bone: BonePath;
   offset: Vector3Tuple;
-  normal: Vector3Tuple;
+  normal?: Vector3Tuple;
 }
 
 const FRONT: Vector3Tuple = [0, 0, 1];
@@ -23,7 +24,7 @@ const OUTER: Vector3Tuple = [1, 0, 0];
 const INNER: Vector3Tuple = [-1, 0, 0];
 const DOWN: Vector3Tuple = [0, -1, 0];
 
-/** Offsets and normals are written for the left side, in the space of the bone. */
+/** Offsets and normals are written for the left side. */
 function createSidePoints(side: Side) {
   const mirrorVector = ([x, y, z]: Vector3Tuple): Vector3Tuple => [side === 'left' ? x : -x, y, z];
   const createPoint = (bone: BonePath, offset: Vector3Tuple, normal: Vector3Tuple): SurfacePoint => ({
@@ -94,18 +95,30 @@ const SURFACE_POINTS = {
   ...prefixKeys('left', createSidePoints('left')),
   ...prefixKeys('right', createSidePoints('right')),
 };
-export type SurfacePointName = keyof typeof SURFACE_POINTS;
+/** A named point, or one that a clip defines. */
+export type SurfacePointReference = keyof typeof SURFACE_POINTS | SurfacePoint;
 
-export function isSurfacePointName(name: string): boolean {
-  return Object.hasOwn(SURFACE_POINTS, name);
+export function resolveSurfacePoint(reference: SurfacePointReference): SurfacePoint {
+  if (typeof reference !== 'string') return reference;
+  if (!Object.hasOwn(SURFACE_POINTS, reference)) throw new Error(`Unknown self-contact point "${reference}"`);
+  return SURFACE_POINTS[reference];
 }
 
-export function locateSurfacePoint(skeleton: Skeleton, name: SurfacePointName): Vector3 {
-  const { bone, offset } = SURFACE_POINTS[name];
+/** The result does not depend on the order of `points`. */
+export function formatSelfContact(points: SurfacePointReference[]): string {
+  const names = points.map((point) =>
+    typeof point === 'string' ? point : `${point.bone.join('.')} (${point.offset})`,
+  );
+  return names.sort().join(' to ');
+}
+
+export function locateSurfacePoint(skeleton: Skeleton, reference: SurfacePointReference): Vector3 {
+  const { bone, offset } = resolveSurfacePoint(reference);
   return transformPoint(getBone(skeleton, bone), offset);
 }
 
-export function computeSurfaceNormal(skeleton: Skeleton, name: SurfacePointName): Vector3 {
-  const { bone, normal } = SURFACE_POINTS[name];
+/** Returns the zero vector for a point without a normal, which leaves the orientation of its contact free. */
+export function computeSurfaceNormal(skeleton: Skeleton, reference: SurfacePointReference): Vector3 {
+  const { bone, normal = [0, 0, 0] } = resolveSurfacePoint(reference);
   return new Vector3().fromArray(normal).normalize().applyQuaternion(getBone(skeleton, bone).rotation);
 }

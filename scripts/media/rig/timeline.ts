@@ -5,6 +5,7 @@ import type { Clip } from './format';
 import { isOnLimbs, solveKeyframes, type SolvedKeyframe } from './keyframes';
 import { solvePose, type Constraints } from './solver';
 import { computeStepOffsets, computeStepTargets } from './stepping';
+import { formatSelfContact } from './surfacePoints';
 
 export const FRAME_RATE = 30;
 const BREATH_SECONDS = 4.5;
@@ -45,8 +46,9 @@ function computeTransitionConstraints(from: SolvedKeyframe, to: SolvedKeyframe, 
     if (!to.constraints.floor.has(landmark) || isOnLimbs(landmark, from.steppingLimbs)) continue;
     floor.set(landmark, isOnLimbs(landmark, from.slidingLimbs) ? undefined : target);
   }
-  const selfContacts = from.constraints.selfContacts.filter((names) =>
-    to.constraints.selfContacts.some((otherNames) => otherNames.every((name) => names.includes(name))),
+  const nextSelfContacts = to.constraints.selfContacts.map(formatSelfContact);
+  const selfContacts = from.constraints.selfContacts.filter((points) =>
+    nextSelfContacts.includes(formatSelfContact(points)),
   );
   return { floor, selfContacts, boneTargets: computeStepTargets(from, to, progress) };
 }
