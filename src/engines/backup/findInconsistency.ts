@@ -2,7 +2,7 @@ import type { Backup, BackupLocation, BackupSection } from './backupSchema';
 
 /** Returns the first record that breaks a rule between fields or records, or null when `backup` is consistent. */
 export function findInconsistency(backup: Backup): BackupLocation | null {
-  const completedRunIds = new Set(backup.runs.filter((run) => run.state === 'completed').map((run) => run.id));
+  const runIds = new Set(backup.runs.map((run) => run.id));
   const invalidIndexes: [BackupSection, number][] = [
     ['schedules', findDuplicateIndex(backup.schedules, 'startDate')],
     ['plans', findDuplicateIndex(backup.plans, 'id')],
@@ -10,7 +10,7 @@ export function findInconsistency(backup: Backup): BackupLocation | null {
     ['runs', backup.runs.findIndex((run) => run.stepIndex > run.steps.length)],
     ['logs', findDuplicateIndex(backup.logs, 'id')],
     ['logs', findDuplicateIndex(backup.logs, 'runId')],
-    ['logs', backup.logs.findIndex((log) => !completedRunIds.has(log.runId))],
+    ['logs', backup.logs.findIndex((log) => !runIds.has(log.runId))],
     ['milestones', findDuplicateIndex(backup.milestones, 'id')],
     ['milestones', findDuplicateIndex(backup.milestones, 'kind')],
     ['enrollments', findDuplicateIndex(backup.enrollments, 'programId')],

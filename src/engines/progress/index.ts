@@ -10,4 +10,4 @@ export {
   type ProgressTotals,
 } from './milestones';
 export { calculateStreak, listMissedWindows, type StreakInput } from './streak';
-export { type DayActivity, summarizeWeek, type WeekSummary } from './weekSummary';
+export { type DayActivity, sumActiveMinutes, summarizeWeek, type WeekSummary } from './weekSummary';
