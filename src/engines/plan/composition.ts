@@ -8,12 +8,14 @@ import { canFillPhases } from './pool';
 import { selectCandidates } from './selection';
 import { sequenceEntries } from './sequencing';
 import type { SessionSpec } from './sessionSpec';
-import { listBrokenTeachingRules } from './teachingRules';
+import { countPacingFlaws, listBrokenTeachingRules } from './teachingRules';
 import { calculateTotalSec } from './timing';
 
 /** Shares of the target length, with transitions. Each is near the middle of its teaching range. */
 const PHASE_SHARES = { warm_up: 0.17, cool_down: 0.155 };
-const MAX_ATTEMPT_COUNT = 8;
+const MAX_ATTEMPT_COUNT = 10;
+/** A pacing flaw weighs less than a broken teaching rule, which costs 1. */
+const PACING_FLAW_COST = 0.4;
 
 export function calculateEntriesSec(entries: readonly SequenceEntry[]): number {
   return calculateTotalSec(expandEntries(entries));
@@ -42,7 +44,7 @@ export function composeAroundMain(
   const candidates = listCandidates(spec, 'main');
   const budgetSec = centerSec - calculateEntriesSec(warmUp) - calculateEntriesSec(coolDown);
   const selection = selectCandidates({ candidates, budgetSec, warmUp, coolDown });
-  const orderedSelection = orderMain(selection, warmUp[warmUp.length - 1], coolDown[0]);
+  const orderedSelection = orderMain(selection, warmUp, coolDown);
   const entries = sequenceEntries({ orderedSelection, candidates, preceding: warmUp, following: coolDown });
   const steps = expandEntries(adjustDurations(entries, 'main', centerSec - calculateEntriesSec(entries)));
   return Math.abs(calculateTotalSec(steps) - centerSec) <= ADJUSTMENT_PRECISION_SEC ? steps : null;
@@ -71,6 +73,9 @@ export function composeSession(spec: SessionSpec, getExtraCost: (steps: Step[]) 
       const warmUp = composeOuterPhase(spec, 'warm_up');
       return composeAroundMain(spec, warmUp, composeOuterPhase(spec, 'cool_down', warmUp));
     },
-    (steps) => listBrokenTeachingRules(steps, spec.isPriority).length + getExtraCost(steps),
+    (steps) =>
+      listBrokenTeachingRules(steps, spec.isPriority).length +
+      countPacingFlaws(steps) * PACING_FLAW_COST +
+      getExtraCost(steps),
   );
 }

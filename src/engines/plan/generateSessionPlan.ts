@@ -14,7 +14,7 @@ export function generateSessionPlan(request: PlanRequest): PlanDraft | null {
   return {
     steps,
     estMinutes: request.profile.minutesPerDay,
-    title: chooseTitle(steps, spec.random),
+    title: chooseTitle(steps, request.profile.goals, spec.random),
     reason: chooseReason(steps, request, spec.random),
   };
 }

@@ -1,5 +1,6 @@
 import type { Goal } from '@/types/movement';
 import type { Step } from '@/types/plan';
+import { findMaxBy } from '@/utils/findMaxBy';
 import { pickWeighted, type Random } from '@/utils/seededRandom';
 
 import { calculateIntensityOffset } from './feedback';
@@ -11,12 +12,13 @@ import type { PlanRequest } from './types';
 
 /** The share of the main time from which a reason may say that a style was added. */
 const MIN_ADDED_STYLE_SHARE = 0.15;
+const MIN_GOAL_SHARE = 0.5;
 const MIN_NEW_MOVEMENT_SHARE = 0.75;
 
 const GOAL_REASONS: Record<Goal, string> = {
   flexibility: 'You asked for flexibility, so there’s plenty of time to lengthen.',
   core_strength: 'You asked for core strength, so we work from your center.',
-  posture: 'You asked for better posture, so we practice being tall.',
+  posture: 'You asked for better posture, so we work on lift and length.',
   stress_relief: 'You asked for stress relief, so there’s room to slow down and breathe.',
   balance: 'You asked for balance, so we practice being steady.',
 };
@@ -44,10 +46,9 @@ const findLikedStyleReason: ReasonFinder = (steps, { profile }) => {
 };
 
 const findGoalReason: ReasonFinder = (steps, { profile }) => {
-  const servedGoal = profile.goals.find(
-    (goal) => calculateMainShare(steps, (movement) => movement.goals.includes(goal)) > 0.5,
-  );
-  return servedGoal && GOAL_REASONS[servedGoal];
+  const getShare = (goal: Goal) => calculateMainShare(steps, (movement) => movement.goals.includes(goal));
+  const leadingGoal = findMaxBy(profile.goals, getShare);
+  return leadingGoal && getShare(leadingGoal) >= MIN_GOAL_SHARE ? GOAL_REASONS[leadingGoal] : undefined;
 };
 
 const findVarietyReason: ReasonFinder = (steps, request) => {

@@ -1,9 +1,9 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
-import { type Position, POSITIONS } from '@/types/movement';
+import { type Movement, type Position, POSITIONS } from '@/types/movement';
 import { findMaxBy } from '@/utils/findMaxBy';
 
 import type { Candidate } from './candidates';
-import { MAX_WRIST_RUN_SEC, sumWristRunSec } from './stepRules';
+import { MAX_WRIST_RUN_SEC, STRENUOUS_INTENSITY, sumWristRunSec } from './stepRules';
 import { isFloorStandingChange } from './timing';
 
 /** A phase gets one body position for each stretch of this length. */
@@ -24,14 +24,16 @@ const PRIORITY_SHARE = 0.56;
 const PRIORITY_SCORE = 26;
 const REPEAT_PENALTY = 16;
 /** Added when nothing in the movement's block can separate it from its repeat. */
-const ISOLATED_REPEAT_PENALTY = 24;
+const ISOLATED_REPEAT_PENALTY = 6;
 const WRIST_LIMIT_PENALTY = 40;
 /** For each selected movement with the same position and primary focus, so that no muscle group is exhausted. */
 const SIMILARITY_PENALTY = 0.5;
-/** For each second beyond the phase's budget. */
-const OVERRUN_PENALTY = 0.08;
+/** For each selected movement of the same block that is strenuous too, or that also loads the lower back. */
+const STRAIN_PENALTY = 0.8;
+/** For an overrun as long as the phase's budget. */
+const OVERRUN_PENALTY = 40;
 /** A smaller remainder goes to longer steps. */
-const MIN_REMAINING_SEC = 25;
+const MIN_REMAINING_SEC = 30;
 
 interface BlockState {
   position: Position;
@@ -69,14 +71,24 @@ function scoreBlock(block: BlockState, openBlocks: BlockState[], input: Selectio
   return continuesWarmUp ? 0 : -NEW_POSITION_PENALTY;
 }
 
-function scoreCandidate(state: CandidateState, remainingSec: number, prioritySurplusSec: number): number {
+function scoreCandidate(
+  state: CandidateState,
+  budgetSec: number,
+  remainingSec: number,
+  prioritySurplusSec: number,
+): number {
   const { candidate, block } = state;
   let score = state.score + block.score;
   if (!candidate.isPriority && prioritySurplusSec < candidate.costSec * PRIORITY_SHARE) score -= PRIORITY_SCORE;
   if (state.isSelected && block.movementCount < 2) score -= ISOLATED_REPEAT_PENALTY;
   if (candidate.wristSec > 0 && block.wristSec + candidate.wristSec > MAX_WRIST_RUN_SEC) score -= WRIST_LIMIT_PENALTY;
-  if (candidate.costSec > remainingSec) score -= (candidate.costSec - remainingSec) * OVERRUN_PENALTY;
+  if (candidate.costSec > remainingSec) score -= ((candidate.costSec - remainingSec) / budgetSec) * OVERRUN_PENALTY;
   return score;
+}
+
+function shareStrain(first: Movement, second: Movement): boolean {
+  if (Math.min(first.intensity, second.intensity) >= STRENUOUS_INTENSITY) return true;
+  return first.loadedAreas.includes('lower_back') && second.loadedAreas.includes('lower_back');
 }
 
 function recordSelection(selectedState: CandidateState, states: CandidateState[]): void {
@@ -87,9 +99,9 @@ function recordSelection(selectedState: CandidateState, states: CandidateState[]
   selectedState.isSelected = true;
   selectedState.score -= REPEAT_PENALTY;
   for (const state of states) {
-    if (state.block === block && state.candidate.movement.focus[0] === candidate.movement.focus[0]) {
-      state.score -= SIMILARITY_PENALTY;
-    }
+    if (state.block !== block) continue;
+    if (state.candidate.movement.focus[0] === candidate.movement.focus[0]) state.score -= SIMILARITY_PENALTY;
+    if (shareStrain(state.candidate.movement, candidate.movement)) state.score -= STRAIN_PENALTY;
   }
 }
 
@@ -114,7 +126,7 @@ export function selectCandidates(input: SelectionInput): Candidate[] {
   while (selection.length === 0 || remainingSec >= MIN_REMAINING_SEC) {
     const openBlocks = blocks.filter((block) => block.sec > 0);
     for (const block of blocks) block.score = scoreBlock(block, openBlocks, input);
-    const bestState = findMaxBy(states, (state) => scoreCandidate(state, remainingSec, prioritySurplusSec));
+    const bestState = findMaxBy(states, (state) => scoreCandidate(state, budgetSec, remainingSec, prioritySurplusSec));
     if (!bestState) break;
 
     const { candidate } = bestState;

@@ -1,8 +1,10 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { findMaxBy } from '@/utils/findMaxBy';
+import { sumBy } from '@/utils/sumBy';
 
 import type { Candidate } from './candidates';
-import { isFinalRelaxation, MAX_WRIST_RUN_SEC, sumWristRunSec } from './stepRules';
+import { isFinalRelaxation } from './repertoire';
+import { MAX_WRIST_RUN_SEC, sumWristRunSec } from './stepRules';
 
 /** Exceeds the spread of candidate scores, so a substitute is always among the least used movements. */
 const USE_PENALTY = 100;
@@ -39,7 +41,7 @@ export function sequenceEntries(input: SequencingInput): SequenceEntry[] {
   const { orderedSelection, candidates, preceding = [], following = [] } = input;
   const entries = [...preceding];
   const queue = [...orderedSelection];
-  let remainingSec = queue.reduce((totalSec, candidate) => totalSec + candidate.costSec, 0);
+  let remainingSec = sumBy(queue, (candidate) => candidate.costSec);
 
   while (remainingSec > 0) {
     const queueIndex = queue.findIndex((candidate) => canConcatenate(entries, [candidate]));

@@ -6,8 +6,8 @@ import { listMissingStyles, listPrecedingSessions } from './history';
 import { createPool, type MovementPool } from './pool';
 import type { PlanRequest, RecentSession } from './types';
 
-const LEVEL_INTENSITIES: Record<Level, number> = { beginner: 2.3, intermediate: 2.9, advanced: 3.4 };
-const STRESS_RELIEF_INTENSITY_OFFSET = -0.3;
+const LEVEL_INTENSITIES: Record<Level, number> = { beginner: 2.4, intermediate: 2.9, advanced: 3.4 };
+const STRESS_RELIEF_INTENSITY_OFFSET = -0.5;
 
 /** The focus areas that a session for each goal can center on. */
 const GOAL_FOCUS_AREAS: Record<Goal, FocusArea[]> = {
@@ -29,7 +29,7 @@ const FOCUS_SCORE = 1.2;
 const GOAL_SCORE = 0.8;
 const OWN_LEVEL_SCORE = 0.8;
 /** For a movement of the previous session, of the one before it, and so on. */
-const RECENCY_PENALTIES = [7, 1.2, 0.6];
+const RECENCY_PENALTIES = [4, 0.8, 0.4];
 
 /** Everything that the composer needs to build one session. */
 export interface SessionSpec {

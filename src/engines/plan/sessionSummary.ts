@@ -37,17 +37,25 @@ export function getLeadingFocus(steps: readonly Step[]): FocusArea {
   return rankByStepSec(listMainSteps(steps), (movement) => [movement.focus[0]])[0]?.key ?? 'full_body';
 }
 
-/** Returns the mean movement intensity weighted by step time, or 0 when no step is in the catalog. */
-export function calculateMeanIntensity(steps: readonly Step[]): number {
+/** Returns the mean of a movement field weighted by step time, or 0 when no step is in the catalog. */
+function calculateMean(steps: readonly Step[], field: 'intensity' | 'metPerMin'): number {
   let weightedSum = 0;
   let totalSec = 0;
   for (const step of steps) {
     const movement = findMovement(step.movementId);
     if (!movement) continue;
-    weightedSum += movement.intensity * step.sec;
+    weightedSum += movement[field] * step.sec;
     totalSec += step.sec;
   }
   return totalSec > 0 ? weightedSum / totalSec : 0;
+}
+
+export function calculateMeanIntensity(steps: readonly Step[]): number {
+  return calculateMean(steps, 'intensity');
+}
+
+export function calculateMeanMet(steps: readonly Step[]): number {
+  return calculateMean(steps, 'metPerMin');
 }
 
 export function getSessionIntensity(steps: readonly Step[]): SessionIntensity {

@@ -7,8 +7,6 @@ export const MAX_WRIST_RUN_SEC = 120;
 export const LENGTH_TOLERANCE_SEC = 30;
 export const STRENUOUS_INTENSITY = 4;
 
-const FINAL_RELAXATION_ID = 'savasana';
-
 export function getMaxStepSec(movement: Movement): number {
   return movement.defaultSec * 2;
 }
@@ -19,11 +17,6 @@ export function countSides(movement: Movement): number {
 
 export function loadsWrists(movement: Movement): boolean {
   return movement.loadedAreas.includes('wrists');
-}
-
-/** The final relaxation is only ever the last step of a session. */
-export function isFinalRelaxation(movement: Movement): boolean {
-  return movement.id === FINAL_RELAXATION_ID;
 }
 
 /** Returns the step time of the consecutive wrist-loading entries from `startIndex` on, in `direction`. */

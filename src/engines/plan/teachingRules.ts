@@ -1,8 +1,10 @@
 import { getMovement } from '@/catalog/movements';
-import type { Movement, Phase } from '@/types/movement';
+import { type Movement, type Phase, PHASES } from '@/types/movement';
 import type { Step } from '@/types/plan';
 
-import { calculateMeanIntensity, listMainSteps } from './sessionSummary';
+import { isRelease } from './repertoire';
+import { calculateMeanIntensity, calculateMeanMet, listMainSteps } from './sessionSummary';
+import { MIN_PLANNED_STEP_SEC } from './stepRules';
 import { isFloorStandingChange, sumStepSec } from './timing';
 
 export const MAX_FLOOR_STANDING_CHANGES = 2;
@@ -10,6 +12,8 @@ const MAX_POSITION_CHANGE_SHARE = 0.35;
 const MIN_PRIORITY_SHARE = 0.5;
 const WARM_UP_SHARE_RANGE = { min: 0.12, max: 0.22 };
 const COOL_DOWN_SHARE_RANGE = { min: 0.1, max: 0.2 };
+/** Absorbs floating-point error between phases whose movements all have the same MET. */
+const MET_EPSILON = 1e-9;
 
 export const TEACHING_RULES = [
   'phase_shares',
@@ -46,13 +50,14 @@ function sumIntensityByThird(steps: readonly Step[]): number[] {
   return sums;
 }
 
-/** The main phase is more intense than the other two, and so is the middle third of the session. */
+/** The middle third of the session is the most intense, and so is the main phase, by rated intensity and by MET. */
 function peaksInMiddle(steps: readonly Step[]): boolean {
-  const getPhaseIntensity = (phase: Phase) => calculateMeanIntensity(filterByPhase(steps, phase));
+  const [warmUp, main, coolDown] = PHASES.map((phase) => filterByPhase(steps, phase));
   const [firstThird, middleThird, lastThird] = sumIntensityByThird(steps);
   return (
     middleThird > Math.max(firstThird, lastThird) &&
-    getPhaseIntensity('main') > Math.max(getPhaseIntensity('warm_up'), getPhaseIntensity('cool_down'))
+    calculateMeanIntensity(main) > Math.max(calculateMeanIntensity(warmUp), calculateMeanIntensity(coolDown)) &&
+    calculateMeanMet(main) >= Math.max(calculateMeanMet(warmUp), calculateMeanMet(coolDown)) - MET_EPSILON
   );
 }
 
@@ -98,4 +103,14 @@ export function listBrokenTeachingRules(
     goal_share: calculateMainShare(steps, servesGoal) >= MIN_PRIORITY_SHARE,
   };
   return TEACHING_RULES.filter((rule) => !results[rule]);
+}
+
+/** Counts two flaws that no teaching rule covers: a step of the minimum length, and a release before the work. */
+export function countPacingFlaws(steps: readonly Step[]): number {
+  const mainSteps = listMainSteps(steps);
+  const hasRushedStep = steps.some((step) => step.sec === MIN_PLANNED_STEP_SEC);
+  const hasEarlyRelease = mainSteps
+    .slice(0, mainSteps.length / 2)
+    .some((step) => isRelease(getMovement(step.movementId)));
+  return Number(hasRushedStep) + Number(hasEarlyRelease);
 }

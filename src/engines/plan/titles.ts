@@ -73,8 +73,8 @@ const STYLE_TITLES: Record<Style, Record<Tone, string>> = {
   reformer_inspired: { gentle: 'Easy reformer rhythm', active: 'Reformer on the mat' },
 };
 
-/** Returns every title that is true of the main phase of `steps`. The list is never empty. */
-export function listFittingTitles(steps: readonly Step[]): string[] {
+/** Returns every title that is true of the main phase, naming no goal outside `goals`. The list is never empty. */
+export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]): string[] {
   const mainSteps = listMainSteps(steps);
   const mainSec = sumStepSec(mainSteps);
   const tone: Tone = getSessionIntensity(steps) === 'gentle' ? 'gentle' : 'active';
@@ -84,7 +84,7 @@ export function listFittingTitles(steps: readonly Step[]): string[] {
   const focusRanking = rankByStepSec(mainSteps, (movement) => [movement.focus[0]]);
   const [focus] = listKeysAbove(focusRanking, MIN_FOCUS_SHARE);
   const [goal] = listKeysAbove(
-    rankByStepSec(mainSteps, (movement) => movement.goals),
+    rankByStepSec(mainSteps, (movement) => goals.filter((candidate) => movement.goals.includes(candidate))),
     MIN_GOAL_SHARE,
   );
   const [style] = listKeysAbove(
@@ -104,6 +104,6 @@ export function listFittingTitles(steps: readonly Step[]): string[] {
   return titles.length > 0 ? titles : FOCUS_TITLES.full_body[tone];
 }
 
-export function chooseTitle(steps: readonly Step[], random: Random): string {
-  return pickWeighted(listFittingTitles(steps), () => 1, random);
+export function chooseTitle(steps: readonly Step[], goals: readonly Goal[], random: Random): string {
+  return pickWeighted(listFittingTitles(steps, goals), () => 1, random);
 }

@@ -32,6 +32,7 @@ function containsMovement(plan: StandardPlan, movement: Movement, phase: Phase):
 }
 
 function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft | null {
+  const { goals } = request.profile;
   const level = LEVELS[Math.max(0, LEVELS.indexOf(request.profile.level) - 1)];
   const baseSpec = createSessionSpec({ ...request, profile: { ...request.profile, level } });
   const getMainIntensity = (steps: Step[]) => calculateMeanIntensity(listMainSteps(steps));
@@ -55,7 +56,7 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   return {
     steps,
     estMinutes: Math.round(spec.targetSec / 60),
-    title: listFittingTitles(steps).includes(plan.title) ? plan.title : chooseTitle(steps, spec.random),
+    title: listFittingTitles(steps, goals).includes(plan.title) ? plan.title : chooseTitle(steps, goals, spec.random),
     reason:
       getMainIntensity(steps) < standardIntensity
         ? 'Gentler movements and a little less time. It all counts.'

@@ -1,7 +1,8 @@
 import { findMovement } from '@/catalog/movements';
 import type { Step } from '@/types/plan';
 
-import { isFinalRelaxation, loadsWrists, MAX_WRIST_RUN_SEC } from '../stepRules';
+import { isFinalRelaxation } from '../repertoire';
+import { loadsWrists, MAX_WRIST_RUN_SEC } from '../stepRules';
 
 /** Returns the steps that repeat their predecessor, exceed the wrist limit, or are a final relaxation before the end. */
 export function listViolatingSteps(steps: readonly Step[]): Step[] {
