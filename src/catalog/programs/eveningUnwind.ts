@@ -45,13 +45,14 @@ export const EVENING_UNWIND: ProgramDefinition = {
       main: {
         'glute-bridge': 50,
         sphinx: 50,
+        'swan-prep': 45,
         cobra: 30,
-        'thread-the-needle': 30,
+        'thread-the-needle': 40,
         puppy: 50,
-        'cat-cow': 40,
-        'rock-back': 40,
+        'cat-cow': 50,
+        'rock-back': 45,
       },
-      cool_down: { 'childs-pose': 40, savasana: 50 },
+      cool_down: { 'childs-pose': 45, savasana: 60 },
     },
     {
       title: 'Heavy hips',
@@ -121,6 +122,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
       main: {
         'standing-side-bend': 60,
         'chest-opener': 45,
+        'arm-circles': 50,
         'standing-roll-down': 60,
         'low-lunge': 45,
         puppy: 60,

@@ -31,7 +31,7 @@ export const FIRST_STEPS: ProgramDefinition = {
       purpose: 'Bend, arch and turn, with your new center to support you.',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45 },
       main: {
-        'heel-slides': 50,
+        'heel-slides': 45,
         'glute-bridge': 45,
         'chest-lift': 40,
         'swan-prep': 40,
@@ -41,7 +41,7 @@ export const FIRST_STEPS: ProgramDefinition = {
         'short-box-side-reach': 45,
         'spine-stretch-forward': 45,
       },
-      cool_down: { 'supine-twist': 40 },
+      cool_down: { running: 40, 'knees-to-chest': 45 },
     },
     {
       title: 'Hips and glutes',
