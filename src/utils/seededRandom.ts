@@ -29,3 +29,10 @@ export function pickWeighted<Item>(items: readonly Item[], getWeight: (item: Ite
   }
   return items[items.length - 1];
 }
+
+export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}

@@ -33,6 +33,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
       purpose: 'Let go of the places that work hardest at a screen.',
       warm_up: { 'shoulder-rolls': 45, 'upward-salute': 40 },
       main: {
+        'standing-twist': 40,
         'standing-side-bend': 45,
         'chest-opener': 40,
         'arm-circles': 40,
@@ -40,7 +41,6 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
         'downward-dog': 40,
         puppy: 45,
         salute: 40,
-        'spine-twist': 45,
         'hug-a-tree': 40,
         'neck-release': 45,
       },

@@ -6,6 +6,9 @@ import type { SessionIntensity, Step } from '@/types/plan';
 const MAX_GENTLE_INTENSITY = 2;
 const MIN_ENERGETIC_INTENSITY = 2.75;
 
+/** In units of movement intensity. */
+const COVER_STYLE_SCORE = 1.5;
+const COVER_FOCUS_SCORE = 0.75;
 const FALLBACK_COVER_MOVEMENT_ID = 'glute-bridge';
 
 /** Returns the step time for each key of the steps' movements, most time first. Unknown movements are ignored. */
@@ -70,7 +73,9 @@ export function getCoverMovementId(steps: readonly Step[]): string {
   const [leadingStyle] = listSessionStyles(mainSteps);
   const leadingFocus = getLeadingFocus(steps);
   const scoreCover = (movement: Movement) =>
-    movement.intensity + (movement.style === leadingStyle ? 2 : 0) + (movement.focus[0] === leadingFocus ? 2 : 0);
+    movement.intensity +
+    (movement.style === leadingStyle ? COVER_STYLE_SCORE : 0) +
+    (movement.focus[0] === leadingFocus ? COVER_FOCUS_SCORE : 0);
   const [coverMovement] = mainSteps
     .flatMap((step) => findMovement(step.movementId) ?? [])
     .sort((first, second) => scoreCover(second) - scoreCover(first));

@@ -1,6 +1,7 @@
 import { findMovement } from '@/catalog/movements';
 import type { Position } from '@/types/movement';
 import type { Step } from '@/types/plan';
+import { sumBy } from '@/utils/sumBy';
 
 export const SAME_POSITION_TRANSITION_SEC = 5;
 export const POSITION_CHANGE_TRANSITION_SEC = 10;
@@ -22,7 +23,7 @@ export function getTransitionSec(previousStep: Step | undefined, step: Step): nu
 
 /** Returns the step time, without transitions. */
 export function sumStepSec(steps: readonly Step[]): number {
-  return steps.reduce((totalSec, step) => totalSec + step.sec, 0);
+  return sumBy(steps, (step) => step.sec);
 }
 
 /** Returns the length of a session, with transitions. */

@@ -6,7 +6,7 @@ import { calculateEntriesSec, composeAroundMain, composeSession, findBestAttempt
 import { adjustDurations } from './durations';
 import { canFillPhases } from './pool';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
-import { calculateMeanIntensity, getLeadingFocus, listMainSteps } from './sessionSummary';
+import { calculateMeanIntensity, getCoverMovementId, getLeadingFocus, listMainSteps } from './sessionSummary';
 import { listBrokenTeachingRules, TEACHING_RULES } from './teachingRules';
 import { chooseTitle, listFittingTitles } from './titles';
 import type { PlanRequest } from './types';
@@ -23,7 +23,9 @@ const QUICKER_TIME_SHARE = 0.5;
 const QUICKER_OUTER_PHASE_SHARE = 0.22;
 /** Exceeds every selection penalty, so another movement enters only where a hard constraint needs it. */
 const QUICKER_RETENTION_SCORE = 50;
+/** With each movement's intensity, these keep the heart of the session, so that its title and cover still fit. */
 const QUICKER_FOCUS_SCORE = 2;
+const QUICKER_COVER_SCORE = 8;
 
 type StandardPlan = Omit<PlanDraft, 'reason'>;
 
@@ -79,12 +81,15 @@ function shortenOuterPhase(plan: StandardPlan, phase: Phase, spec: SessionSpec):
 
 function createQuickerPlan(plan: StandardPlan, request: PlanRequest): PlanDraft | null {
   const leadingFocus = getLeadingFocus(plan.steps);
+  const coverMovementId = getCoverMovementId(plan.steps);
   const spec: SessionSpec = {
     ...createSessionSpec(request),
     targetSec: Math.round(plan.estMinutes * 60 * QUICKER_TIME_SHARE),
     scoreMovement: (movement, phase) =>
       (containsMovement(plan, movement, phase) ? QUICKER_RETENTION_SCORE : 0) +
-      (movement.focus[0] === leadingFocus ? QUICKER_FOCUS_SCORE : 0),
+      (movement.focus[0] === leadingFocus ? QUICKER_FOCUS_SCORE : 0) +
+      (movement.id === coverMovementId ? QUICKER_COVER_SCORE : 0) +
+      movement.intensity,
   };
   const warmUp = shortenOuterPhase(plan, 'warm_up', spec);
   const coolDown = shortenOuterPhase(plan, 'cool_down', spec);
