@@ -15,8 +15,6 @@ interface Note {
   pan: number;
 }
 
-/** The loop restarts where the final chord has died away, so a player that leaves a short gap there is not heard. */
-const TAIL_SEC = 2.6;
 const REVERB_GAIN = 0.16;
 const MAX_TIMING_OFFSET_SEC = 0.012;
 const MAX_GAIN_REDUCTION = 0.2;
@@ -78,7 +76,9 @@ export function renderMusic(score: Score): StereoSignal {
     ...score.form.flatMap(({ section, hasMelody }) => score.sections[section].map((chord) => ({ chord, hasMelody }))),
     { chord: score.finalChord, hasMelody: true },
   ];
-  const signal = createSignal(passages.reduce((total, { chord }) => total + countBeats(chord) * beatSec, TAIL_SEC));
+  const signal = createSignal(
+    passages.reduce((total, { chord }) => total + countBeats(chord) * beatSec, score.tailSec),
+  );
   let chordBeat = 0;
   let noteCount = 0;
   for (const { chord, hasMelody } of passages) {

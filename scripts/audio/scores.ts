@@ -7,6 +7,8 @@ export type Chord = [bass: string, voicing: string, melody: string];
 export interface Score {
   beatsPerMinute: number;
   reverbDecaySec: number;
+  /** Rest after the last beat. The loop restarts near silence, so a player's short gap there is not heard. */
+  tailSec: number;
   melodyInstrument: Instrument;
   arpeggioInstrument: Instrument;
   /** One character per half beat: an index into the voicing, continuing an octave higher, or `.` for a rest. */
@@ -22,6 +24,7 @@ export interface Score {
 const calm: Score = {
   beatsPerMinute: 60,
   reverbDecaySec: 5,
+  tailSec: 4.4,
   melodyInstrument: INSTRUMENTS.piano,
   arpeggioInstrument: INSTRUMENTS.piano,
   arpeggioPattern: '.0.2.3.....1.2..',
@@ -53,6 +56,7 @@ const calm: Score = {
 const flowing: Score = {
   beatsPerMinute: 76,
   reverbDecaySec: 3.8,
+  tailSec: 2.6,
   melodyInstrument: INSTRUMENTS.piano,
   arpeggioInstrument: INSTRUMENTS.harp,
   arpeggioPattern: '01235321012353.2',
@@ -85,6 +89,7 @@ const flowing: Score = {
 const bright: Score = {
   beatsPerMinute: 104,
   reverbDecaySec: 2.6,
+  tailSec: 2.6,
   melodyInstrument: INSTRUMENTS.bell,
   arpeggioInstrument: INSTRUMENTS.marimba,
   arpeggioPattern: '0.23.1320.23.532',

@@ -1,4 +1,4 @@
-/** Laplacian smoothing around the shoulders, hips and knees, which removes skinning creases. */
+/** Laplacian smoothing around the shoulders, hips, knees and Achilles tendons, which removes skinning creases. */
 import { MathUtils, Vector3, type Vector3Tuple } from '../math';
 import { computeRowStarts } from './sparseRows';
 import { BIND_SKELETON, transformPoint } from '../rig/skeleton';
@@ -16,6 +16,7 @@ const REGIONS = [
   { center: BIND_SKELETON.left.upperArm.position, radius: 0.13, weight: 0.7 },
   { center: BIND_SKELETON.left.thigh.position, radius: 0.2, weight: 1 },
   { center: transformPoint(BIND_SKELETON.left.knee, [0, -0.02, -0.045]), radius: 0.065, weight: 0.5 },
+  { center: transformPoint(BIND_SKELETON.left.foot, [0, 0.005, -0.05]), radius: 0.062, weight: 1 },
 ];
 
 function computeStrength([x, y, z]: Vector3Tuple): number {

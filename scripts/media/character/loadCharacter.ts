@@ -9,7 +9,7 @@ import { rigCharacter, type Character } from './rigCharacter';
 
 const SOURCE_DIRECTORY = 'scripts/media/character';
 const MESH_SOURCES = ['../rig/skeleton.ts', 'sdf.ts', 'bodyShape.ts', 'headShape.ts', 'buildMesh.ts'];
-const RIG_SOURCES = [...MESH_SOURCES, 'skinWeights.ts', 'jointSmoothing.ts', 'rigCharacter.ts'];
+const RIG_SOURCES = [...MESH_SOURCES, 'skinWeights.ts', 'jointSmoothing.ts', 'correctives.ts', 'rigCharacter.ts'];
 
 async function loadCached<Value>(
   name: string,

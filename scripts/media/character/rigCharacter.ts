@@ -1,6 +1,7 @@
 /** Joins the body and hair meshes and adds the attributes that skinning and shading need. */
 import { MathUtils, Vector3, type Vector3Tuple } from '../math';
 import type { Mesh } from './buildMesh';
+import { CORRECTIVES } from './correctives';
 import { buildSmoothingTable, smoothJoints, type SmoothingTable } from './jointSmoothing';
 import { computeBodyWeights, computeHairWeights } from './skinWeights';
 import { computeRowStarts } from './sparseRows';
@@ -14,7 +15,8 @@ export interface Character {
   influenceStarts: Uint32Array;
   influenceBones: Uint8Array;
   influenceWeights: Float32Array;
-  breathWeights: Float32Array;
+  /** For each vertex, its offset for each of `CORRECTIVES`. */
+  correctiveOffsets: Float32Array;
   smoothing: SmoothingTable;
   /** Bind positions with the same smoothing as the skinned positions; without it, clothing edges are uneven. */
   paintPositions: Float32Array;
@@ -25,10 +27,8 @@ export interface Character {
 const { smoothstep } = MathUtils;
 const MIN_INFLUENCE = 0.001;
 
-/** 1 on the front of the rib cage, falling to 0 at the back, waist and collarbones. */
-function computeBreathWeight([x, y, z]: Vector3Tuple): number {
-  if (Math.abs(x) > 0.16) return 0;
-  return (1 - smoothstep(Math.abs(y - 1.17), 0.03, 0.18)) * smoothstep(z, -0.08, 0.05);
+function computeCorrectiveOffsets([x, y, z]: Vector3Tuple): number[] {
+  return CORRECTIVES.map(({ computeOffset }) => computeOffset(new Vector3(Math.abs(x), y, z)));
 }
 
 /** The offset hides the contour at the shoulders, hips and nose but keeps the silhouette. */
@@ -63,7 +63,7 @@ export function rigCharacter(body: Mesh, hair: Mesh): Character {
     influenceStarts: computeRowStarts(influences),
     influenceBones: Uint8Array.from(influences.flat(), ({ bone }) => bone),
     influenceWeights: Float32Array.from(influences.flat(), ({ weight }) => weight),
-    breathWeights: Float32Array.from(positions, computeBreathWeight),
+    correctiveOffsets: Float32Array.from(positions.flatMap(computeCorrectiveOffsets)),
     smoothing,
     paintPositions: smoothJoints(smoothing, Float32Array.from(positions.flat())),
     contourDepthOffsets: Float32Array.from(positions, computeContourDepthOffset),

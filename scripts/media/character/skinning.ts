@@ -1,8 +1,9 @@
 /** Dual quaternion skinning, shared by the renderer and the checks. */
 import { Quaternion, Vector3, Vector4 } from '../math';
+import { CORRECTIVES } from './correctives';
 import { smoothJoints } from './jointSmoothing';
 import type { Character } from './rigCharacter';
-import { BIND_SKELETON, computeSkeleton, listBones } from '../rig/skeleton';
+import { BIND_SKELETON, computeSkeleton, listBones, type Skeleton } from '../rig/skeleton';
 import type { Frame } from '../rig/timeline';
 
 export interface Surface {
@@ -11,10 +12,9 @@ export interface Surface {
 }
 
 const BIND_BONES = listBones(BIND_SKELETON);
-const BREATH_EXPANSION = 0.006;
 
-function computeDualQuaternions(frame: Frame) {
-  return listBones(computeSkeleton(frame.pose)).map((bone, index) => {
+function computeDualQuaternions(skeleton: Skeleton) {
+  return listBones(skeleton).map((bone, index) => {
     const rotation = bone.rotation.clone().multiply(BIND_BONES[index].rotation.clone().invert());
     const offset = bone.position.clone().sub(BIND_BONES[index].position.clone().applyQuaternion(rotation));
     const dual = new Quaternion(offset.x, offset.y, offset.z, 0).multiply(rotation);
@@ -23,8 +23,12 @@ function computeDualQuaternions(frame: Frame) {
 }
 
 function blendBones(character: Character, frame: Frame): Surface {
-  const { influenceStarts, influenceBones, influenceWeights, breathWeights } = character;
-  const bones = computeDualQuaternions(frame);
+  const { influenceStarts, influenceBones, influenceWeights, correctiveOffsets } = character;
+  const skeleton = computeSkeleton(frame.pose);
+  const bones = computeDualQuaternions(skeleton);
+  const [leftStrengths, rightStrengths] = (['left', 'right'] as const).map((side) =>
+    Float64Array.from(CORRECTIVES, ({ computeStrength }) => computeStrength(skeleton, side, frame.breath)),
+  );
   const positions = new Float32Array(character.positions.length);
   const normals = new Float32Array(character.normals.length);
   const real = new Vector4(),
@@ -33,7 +37,7 @@ function blendBones(character: Character, frame: Frame): Surface {
     translation = new Quaternion(),
     position = new Vector3(),
     normal = new Vector3();
-  for (let vertex = 0; vertex < breathWeights.length; vertex++) {
+  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
     real.set(0, 0, 0, 0);
     dual.set(0, 0, 0, 0);
     const reference = bones[influenceBones[influenceStarts[vertex]]].real;
@@ -47,7 +51,12 @@ function blendBones(character: Character, frame: Frame): Surface {
     rotation.set(real.x * scale, real.y * scale, real.z * scale, real.w * scale);
     normal.fromArray(character.normals, vertex * 3);
     position.fromArray(character.positions, vertex * 3);
-    position.addScaledVector(normal, BREATH_EXPANSION * frame.breath * breathWeights[vertex]).applyQuaternion(rotation);
+    const strengths = position.x > 0 ? leftStrengths : rightStrengths;
+    let expansion = 0;
+    for (let index = 0; index < strengths.length; index++) {
+      expansion += strengths[index] * correctiveOffsets[vertex * strengths.length + index];
+    }
+    position.addScaledVector(normal, expansion).applyQuaternion(rotation);
     normal.applyQuaternion(rotation);
     translation.set(dual.x * scale, dual.y * scale, dual.z * scale, dual.w * scale).multiply(rotation.conjugate());
     positions[vertex * 3] = position.x + translation.x;

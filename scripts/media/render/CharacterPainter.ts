@@ -124,7 +124,10 @@ export class CharacterPainter {
     const normal = new Vector3();
     for (let offset = 0; offset < positions.length; offset += 3) {
       point.fromArray(positions, offset).applyMatrix4(camera.matrixWorldInverse);
-      normal.fromArray(normals, offset).transformDirection(camera.matrixWorldInverse).toArray(this.viewNormals, offset);
+      normal.fromArray(normals, offset).transformDirection(camera.matrixWorldInverse);
+      this.viewNormals[offset] = normal.x;
+      this.viewNormals[offset + 1] = normal.y;
+      this.viewNormals[offset + 2] = normal.z;
       this.storeScreenVertex(point, offset);
       point.addScaledVector(normal, contourPixels * pixelSize);
       point.multiplyScalar(1 + this.character.contourDepthOffsets[offset / 3] / point.length());

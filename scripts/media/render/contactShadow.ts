@@ -7,6 +7,8 @@ const { lerp } = MathUtils;
 const CELL_SIZE = 0.0125;
 const COLUMN_COUNT = 192;
 const ROW_COUNT = 224;
+/** A lower opacity does not change an 8-bit pixel. */
+const MIN_OPACITY = 0.001;
 /** `falloff` is the height in metres at which a layer fades to 1/e; `blurRadius` is in cells. */
 const LAYERS = [
   { falloff: 0.035, blurRadius: 1, opacity: 0.36 },
@@ -86,12 +88,12 @@ export function paintContactShadow(
       const column = Math.floor(u);
       const row = Math.floor(v);
       const cell = row * COLUMN_COUNT + column;
+      if (opacities[cell] < MIN_OPACITY) continue;
       const opacity = lerp(
         lerp(opacities[cell], opacities[cell + 1], u - column),
         lerp(opacities[cell + COLUMN_COUNT], opacities[cell + COLUMN_COUNT + 1], u - column),
         v - row,
       );
-      if (opacity === 0) continue;
       const offset = (y * width + x) * 4;
       pixels[offset] = lerp(pixels[offset], COLORS.shadow.x, opacity);
       pixels[offset + 1] = lerp(pixels[offset + 1], COLORS.shadow.y, opacity);

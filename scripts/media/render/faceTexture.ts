@@ -27,6 +27,7 @@ export function createFaceTexture(expression: Expression, pixelSize: number): Fa
 
 /** Composites the face at the bind-pose position `point` over `color`. */
 export function blendFace(color: Vector3, point: Vector3, { resolution, texels }: FaceTexture): void {
+  if (point.y < FACE_CENTER_Y - FACE_SIZE / 2) return;
   const left = Math.round((0.5 + point.x / FACE_SIZE) * resolution - FILTER_SIZE / 2);
   const top = Math.round((0.5 - (point.y - FACE_CENTER_Y) / FACE_SIZE) * resolution - FILTER_SIZE / 2);
   if (Math.min(left, top) < 0 || Math.max(left, top) + FILTER_SIZE > resolution) return;
