@@ -52,6 +52,11 @@ export function formatNumber(value: number, fractionDigits = 0): string {
   return formatter.format(value);
 }
 
+/** Rounds to whole minutes, and never shows time that was played as 0. */
+export function formatMinutes(minutes: number): string {
+  return formatNumber(minutes > 0 ? Math.max(1, minutes) : 0);
+}
+
 /** Returns "1 step" or "2 steps". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

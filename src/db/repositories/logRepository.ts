@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/types/common';
-import { type WorkoutLog, workoutLogSchema } from '@/types/log';
+import { type Feedback, type WorkoutLog, workoutLogSchema } from '@/types/log';
 
 import type { Database } from '../Database';
 import { selectDates } from '../selectDates';
@@ -35,6 +35,12 @@ export function listLogsFrom(database: Database, startDate: LocalDate): Promise<
 
 export function listNewestLogs(database: Database, maxCount: number): Promise<WorkoutLog[]> {
   return selectRecords(database, logTable, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
+}
+
+/** Returns the feedback that was given on the newest `maxCount` logs, newest first. */
+export async function listNewestFeedback(database: Database, maxCount: number): Promise<Feedback[]> {
+  const logs = await listNewestLogs(database, maxCount);
+  return logs.flatMap((log) => log.feedback ?? []);
 }
 
 /** Returns each date that has a log, once, in ascending order. */

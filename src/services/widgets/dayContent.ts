@@ -55,7 +55,12 @@ function parseSnapshot(json: string): Snapshot | null {
 }
 
 function createPromptContent(summary: DaySummary): DayContent {
-  return { ...summary, streakLabel: null, weekDays: [], accessibilityLabel: `Sorrel. ${summary.title}. ${summary.detail}` };
+  return {
+    ...summary,
+    streakLabel: null,
+    weekDays: [],
+    accessibilityLabel: `Sorrel. ${summary.title}. ${summary.detail}`,
+  };
 }
 
 function summarizeDay({ date, state, plan, nextSessionDate }: SnapshotDay): DaySummary {

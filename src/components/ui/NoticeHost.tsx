@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHostedNotice } from '@/hooks/useHostedNotice';
+import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
+
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Keeps the notice below the top bar, so that Back and Exit stay reachable. */
+const TOP_OFFSET = MIN_TOUCH_SIZE + 2 * SPACING.sm;
+
+/** Shows the current notice over its parent. The root layout and every sheet have one. */
+export function NoticeHost() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { notice, dismissNotice } = useHostedNotice();
+  if (!notice) return null;
+
+  const { message, action } = notice;
+
+  function pressAction() {
+    dismissNotice();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+      <Row role="alert" gap="xs" style={[styles.notice, { backgroundColor: colors.primary }]}>
+        <Column fill gap="none" align="flex-start">
+          <Text variant="small" color="onPrimary" style={action && styles.messageAboveAction}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable onPress={pressAction} style={styles.action}>
+              <Text variant="smallStrong" color="onPrimary" style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Column>
+        <IconButton icon="close" label="Dismiss message" variant="plain" color="onPrimary" onPress={dismissNotice} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: SPACING.md, right: SPACING.md, alignItems: 'center', pointerEvents: 'box-none' },
+  notice: { width: '100%', maxWidth: 480, padding: SPACING.xs, paddingLeft: SPACING.md, borderRadius: RADII.md },
+  messageAboveAction: { paddingTop: SPACING.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

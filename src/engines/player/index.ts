@@ -1,0 +1,4 @@
+export * from './cues';
+export * from './playback';
+export * from './runProgress';
+export * from './stepEditing';

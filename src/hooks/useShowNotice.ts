@@ -1,0 +1,11 @@
+import { useCallback } from 'react';
+
+import type { Notice } from '@/stores/noticeStore';
+
+import { useAppRuntime } from './useAppRuntime';
+
+/** Returns a function that shows a short message over the current screen or sheet. */
+export function useShowNotice(): (message: string, action?: Notice['action']) => void {
+  const { noticeStore } = useAppRuntime();
+  return useCallback((message, action) => noticeStore.setState({ notice: { message, action } }), [noticeStore]);
+}

@@ -1,0 +1,99 @@
+import { AppState } from 'react-native';
+
+import { type DatabaseQueue, openDatabaseQueue } from '@/db/DatabaseQueue';
+import { findProfile } from '@/db/repositories/profileRepository';
+import { configureAudioMode } from '@/services/audio/configureAudioMode';
+import type { Services } from '@/services/Services';
+import { readSettings } from '@/storage/settingsStorage';
+import type { Unsubscribe } from '@/types/common';
+import type { Profile } from '@/types/profile';
+import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
+import type { Dependencies } from '@/usecases/Dependencies';
+import { runBackgroundSyncs } from '@/usecases/runBackgroundSyncs';
+import { createDebouncedTask } from '@/utils/createDebouncedTask';
+import { toLocalDate } from '@/utils/localDate';
+import { logFailure } from '@/utils/logFailure';
+
+import { createDataStore, type DataStore } from './dataStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createPaywallStore, type PaywallStore } from './paywallStore';
+
+/** Lets the screens reload before the syncs use the database. */
+const BACKGROUND_SYNC_DELAY_MS = 500;
+const DATE_CHECK_INTERVAL_MS = 1000;
+
+/** The state of one launch of the app. */
+export interface AppRuntime {
+  dependencies: Dependencies;
+  dataStore: DataStore;
+  entitlementStore: EntitlementStore;
+  noticeStore: NoticeStore;
+  paywallStore: PaywallStore;
+  /** Removes the subscriptions and closes the database. */
+  stop(): Promise<void>;
+}
+
+/** Rejects, with the database closed and unchanged, if it cannot be opened, migrated or read. */
+export async function startAppRuntime(services: Services): Promise<AppRuntime> {
+  const databaseQueue = await openDatabaseQueue(services.openDatabase);
+  try {
+    return createAppRuntime(services, databaseQueue, await databaseQueue.read(findProfile));
+  } catch (error) {
+    await databaseQueue.close();
+    throw error;
+  }
+}
+
+function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, profile: Profile | null): AppRuntime {
+  const getToday = () => toLocalDate(services.clock.getNow());
+  const dataStore = createDataStore({ today: getToday(), profile, settings: readSettings(services.keyValueStore) });
+  const entitlementStore = createEntitlementStore(services);
+  const dependencies = { ...services, databaseQueue, getEntitlement: entitlementStore.getState, refreshDerivedData };
+  const backgroundSyncs = createDebouncedTask(() => runBackgroundSyncs(dependencies), BACKGROUND_SYNC_DELAY_MS);
+
+  function refreshDerivedData(): void {
+    dataStore.setState({ today: getToday(), settings: readSettings(services.keyValueStore) });
+    databaseQueue
+      .read(findProfile)
+      .catch((error) => {
+        logFailure('findProfile', error);
+        return dataStore.getState().profile;
+      })
+      .then((storedProfile) => dataStore.setState(({ version }) => ({ profile: storedProfile, version: version + 1 })));
+    backgroundSyncs.schedule();
+  }
+
+  const dateCheckTimer = setInterval(() => {
+    if (getToday() !== dataStore.getState().today) refreshDerivedData();
+  }, DATE_CHECK_INTERVAL_MS);
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') refreshDerivedData();
+    // Timers stop in the background, which would hold back a sync until the next launch.
+    else backgroundSyncs.flush();
+  });
+
+  const subscriptions: Unsubscribe[] = [
+    entitlementStore.subscribe(refreshDerivedData),
+    () => clearInterval(dateCheckTimer),
+    () => appStateSubscription.remove(),
+    backgroundSyncs.cancel,
+  ];
+
+  configureAudioMode();
+  cleanUpAtLaunch(dependencies).catch((error) => logFailure('cleanUpAtLaunch', error));
+  backgroundSyncs.schedule();
+
+  return {
+    dependencies,
+    dataStore,
+    entitlementStore,
+    noticeStore: createNoticeStore(),
+    paywallStore: createPaywallStore(),
+    stop() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return databaseQueue.close();
+    },
+  };
+}

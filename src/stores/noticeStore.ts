@@ -1,0 +1,19 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export interface Notice {
+  message: string;
+  /** A notice with an action stays until the user acts on it or dismisses it. */
+  action?: { label: string; onPress(): void };
+}
+
+interface NoticeState {
+  notice: Notice | null;
+  /** The mounted hosts. The last one shows the notice, because a sheet covers the hosts before it. */
+  hostIds: string[];
+}
+
+export type NoticeStore = StoreApi<NoticeState>;
+
+export function createNoticeStore(): NoticeStore {
+  return createStore<NoticeState>(() => ({ notice: null, hostIds: [] }));
+}

@@ -1,0 +1,90 @@
+import type { Database } from '@/db/Database';
+import { deletePlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
+import { findProfile, getProfile } from '@/db/repositories/profileRepository';
+import { hasRunForPlan } from '@/db/repositories/runRepository';
+import { generateSessionPlan, listSessionStyles, type RecentSession } from '@/engines/plan';
+import { isPreferredDate } from '@/engines/schedule';
+import type { LocalDate } from '@/types/common';
+import type { SessionPlan } from '@/types/plan';
+import type { Profile } from '@/types/profile';
+import { countDaysBetween, listDatesFrom } from '@/utils/localDate';
+
+import { createRequestContext, type Dependencies, type RequestContext } from '../Dependencies';
+import { loadPlanRequest } from './loadPlanRequest';
+
+export function getDailyPlanId(date: LocalDate): string {
+  return `daily-${date}`;
+}
+
+/**
+ * Stores and returns the plans of the preferred days from today to `endDate`. Each plan takes its own transaction, so
+ * that the queries of open screens run between them.
+ */
+export async function ensureDailyPlans(dependencies: Dependencies, endDate: LocalDate): Promise<SessionPlan[]> {
+  const { today } = createRequestContext(dependencies);
+  const plans: SessionPlan[] = [];
+
+  for (const date of listDatesFrom(today, countDaysBetween(today, endDate) + 1)) {
+    const plan = await dependencies.databaseQueue.write(async (database) => {
+      const profile = await findProfile(database);
+      if (!profile || !isPreferredDate(profile.preferredDays, date)) return null;
+      return ensureDailyPlan(database, createRequestContext(dependencies), date);
+    });
+    if (plan) plans.push(plan);
+  }
+  return plans;
+}
+
+/** Returns the stored plan of `date`, generating it if it is missing or outdated. Null means that the pool is too small. */
+export async function ensureDailyPlan(
+  database: Database,
+  context: RequestContext,
+  date: LocalDate,
+): Promise<SessionPlan | null> {
+  const id = getDailyPlanId(date);
+  const profileKey = createProfileKey(await getProfile(database));
+  const storedPlans = await listDailyPlansFrom(database, context.today);
+  const storedPlan = storedPlans.find((plan) => plan.id === id);
+  if (storedPlan && (isCurrent(storedPlan, profileKey, context) || (await hasRunForPlan(database, id)))) {
+    return storedPlan;
+  }
+
+  const request = await loadPlanRequest(database, context, date);
+  const loggedDates = request.recentSessions.map((session) => session.date);
+  const earlierPlans = storedPlans.filter((plan) => plan.date < date && !loggedDates.includes(plan.date));
+  const draft = generateSessionPlan({ ...request, plannedSessions: earlierPlans.map(toPlannedSession) });
+  if (!draft) {
+    await deletePlan(database, id);
+    return null;
+  }
+
+  const plan: SessionPlan = {
+    ...draft,
+    id,
+    date,
+    source: 'daily',
+    variant: 'standard',
+    savedForLater: false,
+    standardDraft: null,
+    generationInputs: { profileKey, premiumActive: request.premiumActive },
+  };
+  await savePlan(database, plan);
+  return plan;
+}
+
+/** Returns a string that changes exactly when an answer that shapes a plan does. */
+function createProfileKey(profile: Profile): string {
+  const { goals, likedStyles, avoidedStyles, cautionAreas, hiddenMovementIds } = profile;
+  const sets = [goals, likedStyles, avoidedStyles, cautionAreas, hiddenMovementIds].map((items) => [...items].sort());
+  return JSON.stringify([profile.level, profile.minutesPerDay, ...sets]);
+}
+
+function isCurrent({ generationInputs }: SessionPlan, profileKey: string, { entitlement }: RequestContext): boolean {
+  if (generationInputs?.profileKey !== profileKey) return false;
+  // A subscription that renewed while the app was closed looks expired until the store answers.
+  return entitlement.checkPending || generationInputs.premiumActive === entitlement.premiumActive;
+}
+
+function toPlannedSession({ date, steps }: SessionPlan): RecentSession {
+  return { date, styles: listSessionStyles(steps), movementIds: steps.map((step) => step.movementId) };
+}

@@ -1,0 +1,66 @@
+import type { Database } from '@/db/Database';
+import { getLogTotals, listLogsForPlan, saveLog } from '@/db/repositories/logRepository';
+import { listMilestones, saveMilestones } from '@/db/repositories/milestoneRepository';
+import { deleteDailyPlansAfter } from '@/db/repositories/planRepository';
+import { saveRun } from '@/db/repositories/runRepository';
+import { findNewestWeightEntry } from '@/db/repositories/weightRepository';
+import { listSessionStyles } from '@/engines/plan';
+import { calculateActiveMinutes, listPlayedSteps } from '@/engines/player';
+import { calculateKcal, listReachedMilestones } from '@/engines/progress';
+import { createId } from '@/services/randomValues';
+import type { SessionRun } from '@/types/run';
+
+import type { RequestContext } from '../Dependencies';
+import { advanceEnrollment } from './programProgress';
+import { loadStreak } from '../streak/loadStreak';
+
+interface Completion {
+  run: SessionRun;
+  /** False when the watch finished the run. */
+  guided: boolean;
+  completedAt: number;
+}
+
+/**
+ * Writes the run, its log, the milestones and the program day. The caller provides the transaction.
+ * A plan finished on both devices has one log: the phone's figures, on the date of the first completion.
+ */
+export async function recordCompletedRun(
+  database: Database,
+  context: RequestContext,
+  { run, guided, completedAt }: Completion,
+): Promise<void> {
+  await saveRun(database, { ...run, state: 'completed' });
+
+  const logsOfPlan = await listLogsForPlan(database, run.planId);
+  if (!guided && logsOfPlan.length > 0) return;
+  const watchLog = logsOfPlan.find((log) => !log.guided);
+
+  const playedSteps = listPlayedSteps(run.steps);
+  const weightEntry = await findNewestWeightEntry(database);
+  await saveLog(database, {
+    id: watchLog?.id ?? createId(),
+    runId: run.id,
+    date: watchLog?.date ?? run.lastOpenedDate,
+    completedAt,
+    activeMinutes: calculateActiveMinutes(playedSteps),
+    kcalEstimate: calculateKcal(playedSteps, weightEntry?.valueKg ?? null),
+    styles: listSessionStyles(playedSteps),
+    guided,
+    feedback: null,
+  });
+
+  await awardMilestones(database, context, run.id);
+  if (run.programDay) await advanceEnrollment(database, run.programDay);
+  await deleteDailyPlansAfter(database, context.today);
+}
+
+async function awardMilestones(database: Database, { now, today }: RequestContext, runId: string): Promise<void> {
+  const totals = { ...(await getLogTotals(database)), streak: await loadStreak(database, today) };
+  const earnedKinds = (await listMilestones(database)).map((milestone) => milestone.kind);
+  const newKinds = listReachedMilestones(totals).filter((kind) => !earnedKinds.includes(kind));
+  await saveMilestones(
+    database,
+    newKinds.map((kind) => ({ id: createId(), kind, earnedAt: now, runId })),
+  );
+}
