@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { FileService } from '@/services/files/FileService';
+import { getDocumentAsync } from 'expo-document-picker';
 
 /** A browser has no share sheet or file system, so a shared file is downloaded and a picked one is read in memory. */
 export function createBrowserFileService(): FileService {

@@ -1,4 +1,3 @@
-
 import { type Clock, systemClock } from '@/services/clock/Clock';
 import type { PurchaseService, StoreProduct } from '@/services/purchases/PurchaseService';
 import type { KeyValueStore } from '@/storage/KeyValueStore';

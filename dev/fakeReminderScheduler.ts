@@ -1,4 +1,3 @@
-
 import { type Clock, systemClock } from '@/services/clock/Clock';
 import { createNotificationId } from '@/services/reminders/notificationId';
 import { createPressQueue } from '@/services/reminders/pressQueue';

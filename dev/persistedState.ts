@@ -1,7 +1,6 @@
 import { type KeyValueStore, readStoredValue, writeStoredValue } from '@/storage/KeyValueStore';
 import type { z } from 'zod';
 
-
 interface PersistedState<State> {
   get(): State;
   update(changes: Partial<State>): void;

@@ -1,7 +1,6 @@
 import { PRODUCT_IDS } from '@/types/entitlement';
 import { createMMKV } from 'react-native-mmkv';
 
-
 import { createFakePurchaseService } from '../fakePurchaseService';
 
 // The PurchaseService contract covers the other switches.

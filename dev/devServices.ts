@@ -1,0 +1,21 @@
+import { openDatabase } from '@/db/openDatabase';
+import type { Services } from '@/services/Services';
+import { createMMKV } from 'react-native-mmkv';
+
+import { createAdjustableClock } from './adjustableClock';
+import { previewSpeechService } from './previewSpeechService';
+
+export function createDevServices() {
+  // The stand-ins keep their state apart from the app's, which Delete all data clears.
+  const keyValueStore = createMMKV({ id: 'dev' });
+  const clock = createAdjustableClock(keyValueStore);
+
+  return {
+    openDatabase,
+    keyValueStore: createMMKV(),
+    clock,
+    speechService: previewSpeechService,
+  } satisfies Services;
+}
+
+export type DevServices = ReturnType<typeof createDevServices>;

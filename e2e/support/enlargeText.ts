@@ -1,0 +1,35 @@
+/**
+ * Simulates the system text size, which the browser lacks: scales each text element by `fontScale`, up to its own
+ * `maxFontSizeMultiplier`, and not at all if it sets `allowFontScaling` to false.
+ */
+export function enlargeText(page, fontScale) {
+  return page.addInitScript((scale) => {
+    const scaledElements = new WeakSet();
+
+    function getTextProps(element) {
+      const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+      let fiber = element[fiberKey]?.return;
+      const props = {};
+      for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+        props.maxFontSizeMultiplier ??= fiber.memoizedProps?.maxFontSizeMultiplier;
+        props.allowFontScaling ??= fiber.memoizedProps?.allowFontScaling;
+      }
+      return props;
+    }
+
+    function scaleElement(element) {
+      scaledElements.add(element);
+      const { maxFontSizeMultiplier = scale, allowFontScaling = true } = getTextProps(element);
+      if (!allowFontScaling) return;
+      const factor = Math.min(scale, maxFontSizeMultiplier);
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+    }
+
+    new MutationObserver(() => {
+      const elements = [...document.querySelectorAll('[style*="font-size"], input')];
+      elements.filter((element) => !scaledElements.has(element)).forEach(scaleElement);
+    }).observe(document, { childList: true, subtree: true });
+  }, fontScale);
+}

@@ -1,0 +1,11 @@
+import { STYLE_LABELS } from '@/catalog/labels';
+import { listSessionStyles } from '@/engines/plan';
+import type { Step } from '@/types/plan';
+
+const MAX_NAMED_STYLE_COUNT = 3;
+
+/** Names the styles that take the most time: "Pilates, Mobility". */
+export function formatStyles(steps: Step[]): string {
+  const styles = listSessionStyles(steps).slice(0, MAX_NAMED_STYLE_COUNT);
+  return styles.map((style) => STYLE_LABELS[style]).join(', ');
+}

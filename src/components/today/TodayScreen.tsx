@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { SettingsButton } from '@/components/navigation/SettingsButton';
+import { Column, QueryView, Screen, ScreenTitle } from '@/components/ui';
+import { useQuery } from '@/hooks/useQuery';
+import type { LocalDate } from '@/types/common';
+import { loadToday, type TodayOverview } from '@/usecases/today/loadToday';
+import { formatDate } from '@/utils/format';
+
+import { CoachGreeting } from './CoachGreeting';
+import { DaySheet } from './DaySheet';
+import { DoneCard } from './DoneCard';
+import { getGreeting } from './greeting';
+import { PoolTooSmallCard } from './PoolTooSmallCard';
+import { QuotaAndStreak } from './QuotaAndStreak';
+import { RestDayCard } from './RestDayCard';
+import { ResumeBanner } from './ResumeBanner';
+import { SessionCard } from './SessionCard';
+import { WeekStrip } from './WeekStrip';
+
+export function TodayScreen() {
+  const query = useQuery(loadToday);
+  return (
+    <Screen width="wide">
+      <QueryView query={query}>{(overview) => overview && <TodayContent overview={overview} />}</QueryView>
+    </Screen>
+  );
+}
+
+function TodayContent({ overview }: { overview: TodayOverview }) {
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const [, setIsCoachOpen] = useState(false);
+  const openCoach = () => setIsCoachOpen(true);
+
+  return (
+    <>
+      <Column style={{ gap: 14 }}>
+        <ScreenTitle
+          overline={formatDate(overview.today, 'weekdayMonthDay')}
+          title={getGreeting(overview.now)}
+          action={<SettingsButton />}
+        />
+        <WeekStrip week={overview.week} today={overview.today} onSelectDate={setSelectedDate} />
+        <CoachGreeting overview={overview} onAskCoach={openCoach} />
+        {overview.unfinishedRun && <ResumeBanner run={overview.unfinishedRun} />}
+        <DayCard overview={overview} onAskCoach={openCoach} />
+        <QuotaAndStreak overview={overview} />
+      </Column>
+      {selectedDate !== null && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
+    </>
+  );
+}
+
+function DayCard({ overview, onAskCoach }: { overview: TodayOverview; onAskCoach(): void }) {
+  const { session, todaysLogs } = overview;
+  if (todaysLogs.length > 0 || session.status === 'completed') {
+    return <DoneCard overview={overview} onAskCoach={onAskCoach} />;
+  }
+  if (session.status === 'planned') return <SessionCard session={session} />;
+  return session.status === 'rest_day' ? <RestDayCard overview={overview} /> : <PoolTooSmallCard />;
+}

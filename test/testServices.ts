@@ -1,0 +1,32 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { openTestDatabase } from './openTestDatabase';
+
+/** A Monday morning, in local time. */
+const DEFAULT_TIME = '2027-01-04T09:00';
+
+/** The wall clock stands still until `setTime`. The monotonic clock follows Jest's fake timers. */
+function createTestClock(localTime) {
+  let now = new Date(localTime).getTime();
+  return {
+    getNow: () => now,
+    getMonotonicMs: () => jest.now(),
+    setTime(newLocalTime) {
+      now = new Date(newLocalTime).getTime();
+    },
+  };
+}
+
+/** Returns one simulated device. Its real SQLite database outlives each launch of the app. */
+export function createTestServices({ time = DEFAULT_TIME } = {}) {
+  const clock = createTestClock(time);
+  const database = { ...openTestDatabase(), closeAsync: async () => {} };
+
+  return {
+    database,
+    openDatabase: async () => database,
+    keyValueStore: createMMKV(),
+    clock,
+    speechService: { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+  };
+}
