@@ -4,6 +4,14 @@ import type { Pose } from '../rig/format';
 
 export const standing: Pose = { arms: { abduct: 9, elbow: 8, fingers: 12 }, legs: { rotate: 4 }, contacts: ['soles'] };
 
+export const standingHandsOnHips = extendPose(standing, {
+  arms: { flex: -36, abduct: 30, rotate: -31, elbow: 96, pronate: -25, wrist: 31, deviate: 2, fingers: 14 },
+  selfContacts: [
+    ['leftPalm', 'leftOuterHip'],
+    ['rightPalm', 'rightOuterHip'],
+  ],
+});
+
 export const supine: Pose = {
   pelvis: { pitch: -90 },
   arms: { flex: -6, abduct: 11, pronate: 90, protract: -8 },
