@@ -19,6 +19,11 @@ export function createRandom(seedText: string): Random {
   };
 }
 
+/** `items` must not be empty. */
+export function pickItem<Item>(items: readonly Item[], random: Random): Item {
+  return items[Math.floor(random() * items.length)];
+}
+
 /** Returns one of `items`, which must not be empty, with a probability proportional to its weight. */
 export function pickWeighted<Item>(items: readonly Item[], getWeight: (item: Item) => number, random: Random): Item {
   const weights = items.map(getWeight);

@@ -2,12 +2,12 @@ import { type FocusArea, type Movement, STYLES } from '@/types/movement';
 import { getWeekStart } from '@/utils/localDate';
 import { createRandom, shuffleItems } from '@/utils/seededRandom';
 
-import { FOCUS_NOUNS, GOAL_NOUNS, rankByStepSec, STYLE_NOUNS, sumStepSec } from '../plan';
+import { FOCUS_NOUNS, GOAL_NOUNS, listKeyFocusAreas, rankByStepSec, STYLE_NOUNS, sumStepSec } from '../plan';
 import type { CoachContext, CoachIdea } from './types';
 
-/** The shares of the past week's step time below which a goal or a primary focus had little time. */
+/** The shares of the past week's step time below which a goal or a focus area had little time. */
 const UNDER_SERVED_GOAL_SHARE = 0.3;
-const UNDER_SERVED_FOCUS_SHARE = 0.1;
+const UNDER_SERVED_FOCUS_SHARE = 0.15;
 
 const SUGGESTED_FOCUS_AREAS: FocusArea[] = ['hips', 'spine', 'core', 'shoulders', 'legs', 'glutes'];
 
@@ -55,7 +55,7 @@ function listGoalIdeas(context: CoachContext): SubjectIdea[] {
 }
 
 function listFocusIdeas(context: CoachContext): SubjectIdea[] {
-  const isUnderServed = createGapCheck(context, (movement) => [movement.focus[0]], UNDER_SERVED_FOCUS_SHARE);
+  const isUnderServed = createGapCheck(context, listKeyFocusAreas, UNDER_SERVED_FOCUS_SHARE);
   return SUGGESTED_FOCUS_AREAS.map((focus) => {
     const fillsGap = isUnderServed(focus);
     const reason = fillsGap

@@ -1,12 +1,12 @@
 import type { FocusArea, Goal, Movement, Style } from '@/types/movement';
 import type { PlanDraft, SessionIntensity, Step } from '@/types/plan';
-import { createRandom } from '@/utils/seededRandom';
+import { createRandom, pickItem } from '@/utils/seededRandom';
 
 import { composeSession } from './composition';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
-import { getSessionIntensity } from './sessionSummary';
+import { getSessionIntensity, listKeyFocusAreas } from './sessionSummary';
 import { calculateMainShare, TEACHING_RULES } from './teachingRules';
-import { chooseTitle } from './titles';
+import { listFittingTitles, listSubjectTitles } from './titles';
 import type { PlanRequest } from './types';
 
 /** The share of the main time that an emphasized style, goal or focus area must get. */
@@ -38,7 +38,7 @@ type MovementPredicate = (movement: Movement) => boolean;
 
 function listSubjects({ style, goal, focus }: PlanEmphasis): MovementPredicate[] {
   const subjects: MovementPredicate[] = [];
-  if (focus) subjects.push((movement) => movement.focus.includes(focus));
+  if (focus) subjects.push((movement) => listKeyFocusAreas(movement).includes(focus));
   if (style) subjects.push((movement) => movement.style === style);
   if (goal) subjects.push((movement) => movement.goals.includes(goal));
   return subjects;
@@ -63,7 +63,7 @@ function applyEmphasis(baseSpec: SessionSpec, emphasis: PlanEmphasis): SessionSp
         baseScore +
         subjects.filter((matches) => matches(movement)).length * SUBJECT_SCORE +
         (movement.focus[0] === emphasis.focus ? PRIMARY_FOCUS_SCORE : 0) +
-        (baseSpec.isPriority(movement) ? PROFILE_GOAL_SCORE : 0) -
+        (!emphasis.goal && baseSpec.isPriority(movement) ? PROFILE_GOAL_SCORE : 0) -
         getRangeDistance(movement) * OUT_OF_RANGE_PENALTY
       );
     },
@@ -88,6 +88,7 @@ export function generateEmphasizedPlan(
   // The emphasis outweighs all teaching rules together.
   const steps = composeSession(spec, (attempt) => (meetsEmphasis(attempt) ? 0 : TEACHING_RULES.length));
   if (!steps || !meetsEmphasis(steps)) return null;
-  const title = chooseTitle(steps, emphasis.goal ? [emphasis.goal] : request.profile.goals, random);
-  return { steps, estMinutes: emphasis.minutes, title };
+  const subjectTitles = listSubjectTitles(steps, emphasis);
+  const titles = subjectTitles.length > 0 ? subjectTitles : listFittingTitles(steps, request.profile.goals);
+  return { steps, estMinutes: emphasis.minutes, title: pickItem(titles, random) };
 }

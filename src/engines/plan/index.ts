@@ -3,7 +3,13 @@ export { getOfferedLevel, LEVEL_OFFER_ANSWER_COUNT } from './feedback';
 export { generateSessionPlan } from './generateSessionPlan';
 export { FOCUS_NOUNS, GOAL_NOUNS, STYLE_NOUNS } from './phrases';
 export { listNarrowingSettings, type NarrowingSetting } from './pool';
-export { getCoverMovementId, getSessionIntensity, listSessionStyles, rankByStepSec } from './sessionSummary';
+export {
+  getCoverMovementId,
+  getSessionIntensity,
+  listKeyFocusAreas,
+  listSessionStyles,
+  rankByStepSec,
+} from './sessionSummary';
 export { replaceExcludedSteps, type StepChange } from './swap/replaceExcludedSteps';
 export { listSwapCandidates, swapStep } from './swap/swapStep';
 export { calculateTotalSec, estimateMinutes, getTransitionSec, sumStepSec } from './timing';

@@ -1,5 +1,5 @@
 import { type FocusArea, type Goal, GOALS, type Level, type Movement, type Phase, STYLES } from '@/types/movement';
-import { createRandom, pickWeighted, type Random } from '@/utils/seededRandom';
+import { createRandom, pickItem, pickWeighted, type Random } from '@/utils/seededRandom';
 
 import { calculateIntensityOffset } from './feedback';
 import { listMissingStyles, listPrecedingSessions } from './history';
@@ -65,7 +65,7 @@ export function createSessionSpec(
   const recencyPenalties = mapRecencyPenalties(precedingSessions);
 
   const goal = pickWeighted(GOALS, (candidate) => Number(profile.goals.includes(candidate)), random);
-  const focus = pickWeighted(GOAL_FOCUS_AREAS[goal], () => 1, random);
+  const focus = pickItem(GOAL_FOCUS_AREAS[goal], random);
   const leadingStyle = pickWeighted(
     STYLES,
     (style) =>

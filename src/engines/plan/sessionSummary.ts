@@ -35,6 +35,11 @@ export function listSessionStyles(steps: readonly Step[]): Style[] {
   return rankByStepSec(steps, (movement) => [movement.style]).map(({ key }) => key);
 }
 
+/** Returns the areas that a movement is mainly about. A third listed area is incidental. */
+export function listKeyFocusAreas(movement: Movement): FocusArea[] {
+  return movement.focus.slice(0, 2);
+}
+
 /** Returns the primary focus with the most main time. */
 export function getLeadingFocus(steps: readonly Step[]): FocusArea {
   return rankByStepSec(listMainSteps(steps), (movement) => [movement.focus[0]])[0]?.key ?? 'full_body';

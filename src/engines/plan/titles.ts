@@ -1,6 +1,5 @@
 import type { FocusArea, Goal, Style } from '@/types/movement';
 import type { Step } from '@/types/plan';
-import { pickWeighted, type Random } from '@/utils/seededRandom';
 
 import { getSessionIntensity, listMainSteps, rankByStepSec } from './sessionSummary';
 import { sumStepSec } from './timing';
@@ -73,11 +72,28 @@ const STYLE_TITLES: Record<Style, Record<Tone, string>> = {
   reformer_inspired: { gentle: 'Easy reformer rhythm', active: 'Reformer on the mat' },
 };
 
+function getTone(steps: readonly Step[]): Tone {
+  return getSessionIntensity(steps) === 'gentle' ? 'gentle' : 'active';
+}
+
+/** Returns the titles that name one of the given subjects, in the tone of `steps`. */
+export function listSubjectTitles(
+  steps: readonly Step[],
+  { focus, goal, style }: { focus?: FocusArea; goal?: Goal; style?: Style },
+): string[] {
+  const tone = getTone(steps);
+  return [
+    ...(focus ? FOCUS_TITLES[focus][tone] : []),
+    ...(goal ? GOAL_TITLES[goal][tone] : []),
+    ...(style ? [STYLE_TITLES[style][tone]] : []),
+  ];
+}
+
 /** Returns every title that is true of the main phase, naming no goal outside `goals`. The list is never empty. */
 export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]): string[] {
   const mainSteps = listMainSteps(steps);
   const mainSec = sumStepSec(mainSteps);
-  const tone: Tone = getSessionIntensity(steps) === 'gentle' ? 'gentle' : 'active';
+  const tone = getTone(steps);
   const listKeysAbove = <Key>(ranking: { key: Key; sec: number }[], minShare: number) =>
     ranking.filter(({ sec }) => sec >= mainSec * minShare).map(({ key }) => key);
 
@@ -96,14 +112,8 @@ export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]
   );
 
   const titles = [
-    ...(focus ? FOCUS_TITLES[focus][tone] : []),
-    ...(goal ? GOAL_TITLES[goal][tone] : []),
-    ...(style ? [STYLE_TITLES[style][tone]] : []),
+    ...listSubjectTitles(steps, { focus, goal, style }),
     ...(firstPhrase && secondPhrase ? [`${firstPhrase[0].toUpperCase()}${firstPhrase.slice(1)}, ${secondPhrase}`] : []),
   ];
   return titles.length > 0 ? titles : FOCUS_TITLES.full_body[tone];
-}
-
-export function chooseTitle(steps: readonly Step[], goals: readonly Goal[], random: Random): string {
-  return pickWeighted(listFittingTitles(steps, goals), () => 1, random);
 }

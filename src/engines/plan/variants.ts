@@ -1,6 +1,7 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
 import type { PlanDraft, Step } from '@/types/plan';
+import { pickItem } from '@/utils/seededRandom';
 
 import { calculateEntriesSec, composeAroundMain, composeSession, findBestAttempt } from './composition';
 import { adjustDurations } from './durations';
@@ -8,7 +9,7 @@ import { canFillPhases } from './pool';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
 import { calculateMeanIntensity, getCoverMovementId, getLeadingFocus, listMainSteps } from './sessionSummary';
 import { listBrokenTeachingRules, TEACHING_RULES } from './teachingRules';
-import { chooseTitle, listFittingTitles } from './titles';
+import { listFittingTitles } from './titles';
 import type { PlanRequest } from './types';
 
 const LIGHTER_TIME_SHARE = 0.8;
@@ -34,7 +35,6 @@ function containsMovement(plan: StandardPlan, movement: Movement, phase: Phase):
 }
 
 function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft | null {
-  const { goals } = request.profile;
   const level = LEVELS[Math.max(0, LEVELS.indexOf(request.profile.level) - 1)];
   const baseSpec = createSessionSpec({ ...request, profile: { ...request.profile, level } });
   const getMainIntensity = (steps: Step[]) => calculateMeanIntensity(listMainSteps(steps));
@@ -55,10 +55,11 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
     getMainIntensity(attempt) < standardIntensity ? 0 : TEACHING_RULES.length,
   );
   if (!steps) return null;
+  const titles = listFittingTitles(steps, request.profile.goals);
   return {
     steps,
     estMinutes: Math.round(spec.targetSec / 60),
-    title: listFittingTitles(steps, goals).includes(plan.title) ? plan.title : chooseTitle(steps, goals, spec.random),
+    title: titles.includes(plan.title) ? plan.title : pickItem(titles, spec.random),
     reason:
       getMainIntensity(steps) < standardIntensity
         ? 'Gentler movements and a little less time. It all counts.'
