@@ -28,7 +28,7 @@ const snapshotDaySchema = z.object({
   plan: snapshotPlanSchema.nullable(),
   /** The streak on `date` if nothing more is logged. */
   streak: z.int().min(0),
-  /** The first preferred day after `date`. */
+  /** The first preferred day after `date` on which the free quota lets a session start. */
   nextSessionDate: localDateSchema,
 });
 export type SnapshotDay = z.infer<typeof snapshotDaySchema>;

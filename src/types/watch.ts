@@ -26,6 +26,8 @@ export const watchCompletionSchema = z.object({
 });
 export type WatchCompletion = z.infer<typeof watchCompletionSchema>;
 
+export const newerMessageSchema = z.object({ version: z.int().gt(SNAPSHOT_VERSION) });
+
 export const watchLinkStateSchema = snapshotSchema.pick({ datasetId: true, acknowledgedCompletionIds: true });
 export type WatchLinkState = z.infer<typeof watchLinkStateSchema>;
 

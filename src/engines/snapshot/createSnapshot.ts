@@ -1,6 +1,7 @@
-import { findMovement } from '@/catalog';
 import { getTransitionSec } from '@/engines/plan';
+import { getMovementName } from '@/engines/player';
 import type { StreakInput } from '@/engines/progress';
+import { getNextPreferredDate, isPreferredDate } from '@/engines/schedule';
 import type { LocalDate } from '@/types/common';
 import type { SessionPlan, Step } from '@/types/plan';
 import {
@@ -11,20 +12,20 @@ import {
   type SnapshotStep,
 } from '@/types/snapshot';
 import type { WatchLinkState } from '@/types/watch';
-import { addDaysToDate, DAYS_PER_WEEK, getWeekday, listDatesFrom } from '@/utils/localDate';
+import { listDatesFrom } from '@/utils/localDate';
 
 import { createStreakHistory, projectStreak } from './streakHistory';
 
 /** Today and the next 14 days. */
 export const SNAPSHOT_DAY_COUNT = 15;
 
-const UNKNOWN_MOVEMENT_NAME = 'Movement';
-
 type DailyPlan = Pick<SessionPlan, 'id' | 'date' | 'title' | 'estMinutes' | 'steps'>;
 
 export interface SnapshotInput extends StreakInput {
   preferredDays: number[];
   plans: DailyPlan[];
+  /** The next session that Today names. It is in the next week when the free quota is used up. */
+  nextSessionDate: LocalDate;
 }
 
 export function createSnapshot(input: SnapshotInput, linkState: WatchLinkState): Snapshot {
@@ -39,7 +40,8 @@ export function createSnapshot(input: SnapshotInput, linkState: WatchLinkState):
       state,
       plan: plan ? toSnapshotPlan(plan) : null,
       streak: projectStreak(streakHistory, date),
-      nextSessionDate: getNextPreferredDate(date, input.preferredDays),
+      nextSessionDate:
+        date < input.nextSessionDate ? input.nextSessionDate : getNextPreferredDate(input.preferredDays, date),
     };
   });
   return { version: SNAPSHOT_VERSION, ...linkState, days, streakHistory };
@@ -54,7 +56,7 @@ export function createEmptySnapshot(linkState: WatchLinkState): Snapshot {
 export function toSnapshotSteps(steps: readonly Step[]): SnapshotStep[] {
   return steps.map((step, index) => ({
     movementId: step.movementId,
-    name: findMovement(step.movementId)?.name ?? UNKNOWN_MOVEMENT_NAME,
+    name: getMovementName(step.movementId),
     side: step.side,
     phase: step.phase,
     transitionSec: getTransitionSec(steps[index - 1], step),
@@ -68,12 +70,5 @@ function toSnapshotPlan({ id, title, estMinutes, steps }: DailyPlan): SnapshotPl
 
 function getDayState(date: LocalDate, preferredDays: number[], logDates: LocalDate[]): SnapshotDay['state'] {
   if (logDates.includes(date)) return 'done';
-  return preferredDays.includes(getWeekday(date)) ? 'session' : 'rest';
-}
-
-function getNextPreferredDate(date: LocalDate, preferredDays: number[]): LocalDate {
-  const dayCounts = preferredDays.map(
-    (weekday) => ((weekday - getWeekday(date) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK) + 1,
-  );
-  return addDaysToDate(date, Math.min(...dayCounts));
+  return isPreferredDate(preferredDays, date) ? 'session' : 'rest';
 }

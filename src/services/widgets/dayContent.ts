@@ -2,7 +2,7 @@ import { listWeekDays, type WeekDay } from '@/engines/snapshot';
 import type { LocalDate } from '@/types/common';
 import { type Snapshot, type SnapshotDay, snapshotSchema } from '@/types/snapshot';
 import { formatCount, formatDate, formatNumber } from '@/utils/format';
-import { addDaysToDate } from '@/utils/localDate';
+import { countDaysBetween, DAYS_PER_WEEK } from '@/utils/localDate';
 
 interface DaySummary {
   kind: 'welcome' | 'outdated' | 'session' | 'no_plan' | 'rest' | 'done';
@@ -69,6 +69,13 @@ function summarizeDay({ date, state, plan, nextSessionDate }: SnapshotDay): DayS
     const detail = `${formatNumber(plan.minutes)} min · ${formatCount(plan.steps.length, 'step')}`;
     return { kind: 'session', title: plan.title, detail };
   }
-  const nextDayName = nextSessionDate === addDaysToDate(date, 1) ? 'tomorrow' : formatDate(nextSessionDate, 'weekday');
-  return { kind: state, title: state === 'done' ? 'Done for today' : 'Rest day', detail: `Next: ${nextDayName}` };
+  const title = state === 'done' ? 'Done for today' : 'Rest day';
+  return { kind: state, title, detail: describeNextSession(date, nextSessionDate) };
+}
+
+function describeNextSession(date: LocalDate, nextSessionDate: LocalDate): string {
+  const dayCount = countDaysBetween(date, nextSessionDate);
+  // Further ahead, a weekday's name would be read as the one in this week.
+  if (dayCount > DAYS_PER_WEEK) return 'More next week';
+  return `Next: ${dayCount === 1 ? 'tomorrow' : formatDate(nextSessionDate, 'weekday')}`;
 }

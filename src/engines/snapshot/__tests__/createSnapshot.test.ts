@@ -115,7 +115,7 @@ describe('toSnapshotSteps', () => {
   it('names a movement that has left the catalog', () => {
     const [step] = toSnapshotSteps([{ movementId: 'removed', sec: 30, side: 'none', phase: 'main' }]);
 
-    expect(step.name).toBe('Movement');
+    expect(step.name).toBe('Retired movement');
   });
 });
 

@@ -1,3 +1,4 @@
+import { getNextPreferredDate } from '@/engines/schedule';
 import type { Step } from '@/types/plan';
 import { listDatesFrom } from '@/utils/localDate';
 
@@ -19,6 +20,7 @@ export function createExampleInput(overrides: Partial<SnapshotInput> = {}): Snap
   return {
     today,
     preferredDays,
+    nextSessionDate: getNextPreferredDate(preferredDays, today),
     schedules: [{ startDate: MONDAY, preferredDays }],
     logDates: [MONDAY],
     quotaExhaustedDates: [],
