@@ -6,12 +6,18 @@ import { openDatabase } from '@/db/openDatabase';
 import { systemClock } from '@/services/clock/Clock';
 import type { Services } from '@/services/Services';
 import { deviceSpeechService } from '@/services/speech/deviceSpeechService';
+import { createDeviceWatchService } from '@/services/watch/deviceWatchService';
+import { createDeviceWidgetService } from '@/services/widgets/deviceWidgetService';
+
+const keyValueStore = createMMKV();
 
 const services: Services = {
   openDatabase,
-  keyValueStore: createMMKV(),
+  keyValueStore,
   clock: systemClock,
   speechService: deviceSpeechService,
+  widgetService: createDeviceWidgetService(keyValueStore),
+  watchService: createDeviceWatchService(),
 };
 
 registerRootComponent(() => <App services={services} />);

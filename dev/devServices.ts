@@ -3,6 +3,8 @@ import type { Services } from '@/services/Services';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createAdjustableClock } from './adjustableClock';
+import { createFakeWatchService } from './fakeWatchService';
+import { createFakeWidgetService } from './fakeWidgetService';
 import { previewSpeechService } from './previewSpeechService';
 
 export function createDevServices() {
@@ -15,6 +17,8 @@ export function createDevServices() {
     keyValueStore: createMMKV(),
     clock,
     speechService: previewSpeechService,
+    widgetService: createFakeWidgetService(),
+    watchService: createFakeWatchService(),
   } satisfies Services;
 }
 

@@ -1,5 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 
+import { createFakeWatchService } from '../dev/fakeWatchService';
+import { createFakeWidgetService } from '../dev/fakeWidgetService';
 import { openTestDatabase } from './openTestDatabase';
 
 /** A Monday morning, in local time. */
@@ -28,5 +30,7 @@ export function createTestServices({ time = DEFAULT_TIME } = {}) {
     keyValueStore: createMMKV(),
     clock,
     speechService: { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+    widgetService: createFakeWidgetService(),
+    watchService: createFakeWatchService(),
   };
 }

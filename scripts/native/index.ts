@@ -2,12 +2,14 @@ import { APP_CHECKS } from './checks/appChecks';
 import { PRIVACY_CHECKS } from './checks/privacyChecks';
 import { SERVICE_CHECKS } from './checks/serviceChecks';
 import { SYNTAX_CHECKS } from './checks/syntaxChecks';
+import { WIDGET_CHECKS } from './checks/widgetChecks';
 import { type GeneratedProject, type ProjectChecks, withGeneratedProject } from './generatedProject';
 
 const CHECKS: ProjectChecks = {
   ...APP_CHECKS,
   ...PRIVACY_CHECKS,
   ...SERVICE_CHECKS,
+  ...WIDGET_CHECKS,
   ...SYNTAX_CHECKS,
 };
 

@@ -3,6 +3,8 @@ import type { KeyValueStore } from '@/storage/KeyValueStore';
 
 import type { Clock } from './clock/Clock';
 import type { SpeechService } from './speech/SpeechService';
+import type { WatchService } from './watch/WatchService';
+import type { WidgetService } from './widgets/WidgetService';
 
 /** What an entry point hands to the app. */
 export interface Services {
@@ -10,4 +12,6 @@ export interface Services {
   keyValueStore: KeyValueStore;
   clock: Clock;
   speechService: SpeechService;
+  widgetService: WidgetService;
+  watchService: WatchService;
 }

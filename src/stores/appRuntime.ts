@@ -76,6 +76,11 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
 
   const subscriptions: Unsubscribe[] = [
     entitlementStore.subscribe(refreshDerivedData),
+    services.watchService.subscribeToInbox(() => {
+      // A message can arrive in the background, where the delay would not elapse.
+      backgroundSyncs.schedule();
+      backgroundSyncs.flush();
+    }),
     () => clearInterval(dateCheckTimer),
     () => appStateSubscription.remove(),
     backgroundSyncs.cancel,
