@@ -4,6 +4,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { App } from '@/App';
 import { openDatabase } from '@/db/openDatabase';
 import { systemClock } from '@/services/clock/Clock';
+import { deviceFileService } from '@/services/files/deviceFileService';
 import type { Services } from '@/services/Services';
 import { deviceSpeechService } from '@/services/speech/deviceSpeechService';
 import { createDeviceWatchService } from '@/services/watch/deviceWatchService';
@@ -15,6 +16,7 @@ const services: Services = {
   openDatabase,
   keyValueStore,
   clock: systemClock,
+  fileService: deviceFileService,
   speechService: deviceSpeechService,
   widgetService: createDeviceWidgetService(keyValueStore),
   watchService: createDeviceWatchService(),

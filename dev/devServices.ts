@@ -1,8 +1,11 @@
 import { openDatabase } from '@/db/openDatabase';
+import { deviceFileService } from '@/services/files/deviceFileService';
 import type { Services } from '@/services/Services';
+import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createAdjustableClock } from './adjustableClock';
+import { createBrowserFileService } from './browserFileService';
 import { createFakeWatchService } from './fakeWatchService';
 import { createFakeWidgetService } from './fakeWidgetService';
 import { previewSpeechService } from './previewSpeechService';
@@ -16,6 +19,7 @@ export function createDevServices() {
     openDatabase,
     keyValueStore: createMMKV(),
     clock,
+    fileService: Platform.OS === 'web' ? createBrowserFileService() : deviceFileService,
     speechService: previewSpeechService,
     widgetService: createFakeWidgetService(),
     watchService: createFakeWatchService(),

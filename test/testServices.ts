@@ -2,6 +2,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { createFakeWatchService } from '../dev/fakeWatchService';
 import { createFakeWidgetService } from '../dev/fakeWidgetService';
+import { createFakeFileService } from './createFakeFileService';
 import { openTestDatabase } from './openTestDatabase';
 
 /** A Monday morning, in local time. */
@@ -29,6 +30,7 @@ export function createTestServices({ time = DEFAULT_TIME } = {}) {
     openDatabase: async () => database,
     keyValueStore: createMMKV(),
     clock,
+    fileService: createFakeFileService(),
     speechService: { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     widgetService: createFakeWidgetService(),
     watchService: createFakeWatchService(),

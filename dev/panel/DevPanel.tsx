@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DevServices } from '../devServices';
 import { ClockSection } from './ClockSection';
+import { SampleHistorySection } from './SampleHistorySection';
 import { WatchSection } from './WatchSection';
 
 /** Opens from a thin handle on the right edge, which lies in the screens' margin and covers none of their content. */
@@ -21,6 +22,7 @@ export function DevPanel({ services }: { services: DevServices }) {
       />
       <Sheet visible={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
         <ClockSection clock={services.clock} />
+        <SampleHistorySection onLoaded={() => setIsOpen(false)} />
         <WatchSection watchService={services.watchService} />
       </Sheet>
     </>

@@ -2,6 +2,7 @@ import type { Database } from '@/db/Database';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 
 import type { Clock } from './clock/Clock';
+import type { FileService } from './files/FileService';
 import type { SpeechService } from './speech/SpeechService';
 import type { WatchService } from './watch/WatchService';
 import type { WidgetService } from './widgets/WidgetService';
@@ -11,6 +12,7 @@ export interface Services {
   openDatabase(): Promise<Database>;
   keyValueStore: KeyValueStore;
   clock: Clock;
+  fileService: FileService;
   speechService: SpeechService;
   widgetService: WidgetService;
   watchService: WatchService;

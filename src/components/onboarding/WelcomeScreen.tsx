@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { CoachPortrait } from '@/components/coach/CoachPortrait';
 import { Button, Column, Screen, Text } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -9,7 +10,14 @@ const PORTRAIT_HEIGHT_SHARE = 0.28;
 export function WelcomeScreen({ onStart }: { onStart(): void }) {
   const { height } = useWindowLayout();
   return (
-    <Screen footer={<Button label="Get started" onPress={onStart} />}>
+    <Screen
+      footer={
+        <>
+          <Button label="Get started" onPress={onStart} />
+          <RestoreBackupButton variant="link" />
+        </>
+      }
+    >
       <Column align="center" justify="center" gap="md" style={styles.content}>
         <CoachPortrait expression="welcoming" size={Math.round(height * PORTRAIT_HEIGHT_SHARE)} />
         <Column align="center">

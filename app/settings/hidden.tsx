@@ -1,0 +1,1 @@
+export { HiddenMovementsScreen as default } from '@/components/settings/HiddenMovementsScreen';

@@ -1,0 +1,1 @@
+export { RedoOnboardingScreen as default } from '@/components/settings/RedoOnboardingScreen';

@@ -1,0 +1,1 @@
+export { WeightEntriesScreen as default } from '@/components/weight/WeightEntriesScreen';

@@ -1,0 +1,48 @@
+import { Card, Column, Row } from '@/components/ui';
+import { WeightCard } from '@/components/weight/WeightCard';
+import { usePremiumActive } from '@/hooks/useAppData';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { SPACING } from '@/theme';
+import type { ProgressOverview } from '@/usecases/progress/loadProgressOverview';
+
+import { CalendarCard } from './CalendarCard';
+import { EmptyHistory } from './EmptyHistory';
+import { MilestonesCard } from './MilestonesCard';
+import { PremiumInsightsCard } from './PremiumInsightsCard';
+import { RecentHistory } from './RecentHistory';
+import { TotalsSection } from './TotalsSection';
+import { WeekCard } from './WeekCard';
+
+export function ProgressDashboard({ totals, milestones, recentEntries, dateRange }: ProgressOverview) {
+  const { isWide } = useWindowLayout();
+  const premiumActive = usePremiumActive();
+  const hasHistory = recentEntries.length > 0;
+  const Layout = isWide ? Row : Column;
+
+  return (
+    <Column gap="xs">
+      <TotalsSection totals={totals} />
+      <Layout gap="md" align="stretch">
+        <Column gap="md" fill={isWide}>
+          {!hasHistory && <FirstSessionCard />}
+          {premiumActive && <WeekCard {...dateRange} />}
+          <MilestonesCard milestones={milestones} />
+          {hasHistory && <RecentHistory entries={recentEntries} />}
+        </Column>
+        <Column gap="md" fill={isWide}>
+          <CalendarCard {...dateRange} />
+          {!premiumActive && <PremiumInsightsCard />}
+          <WeightCard />
+        </Column>
+      </Layout>
+    </Column>
+  );
+}
+
+function FirstSessionCard() {
+  return (
+    <Card padding="none" style={{ paddingHorizontal: SPACING.md }}>
+      <EmptyHistory />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { clearTables, purgeDeletedRows } from '@/db/eraseDatabase';
+import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
+
+import type { Dependencies } from '../Dependencies';
+
+/** Each step removes a copy of the user's data from outside the tables. */
+const CLEANUP_STEPS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
+  ({ databaseQueue }) => databaseQueue.read(purgeDeletedRows),
+  clearKeyValueStore,
+  ({ fileService }) => fileService.deleteTemporaryFiles(),
+];
+
+/**
+ * Deletes everything except the entitlement cache. A failed cleanup step does not stop the others;
+ * its error is thrown at the end, so that the user can retry.
+ */
+export async function deleteAllData(dependencies: Dependencies): Promise<void> {
+  await dependencies.databaseQueue.write((database) => clearTables(database));
+  const results = await Promise.allSettled(CLEANUP_STEPS.map((runStep) => runStep(dependencies)));
+  dependencies.refreshDerivedData();
+
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+async function clearKeyValueStore({ keyValueStore }: Dependencies): Promise<void> {
+  const entitlementCache = readEntitlementCache(keyValueStore);
+  keyValueStore.clearAll();
+  if (entitlementCache) writeEntitlementCache(keyValueStore, entitlementCache);
+}
