@@ -36,7 +36,7 @@ const ICONS: Record<string, Icon> = {
 
 function renderIcon({ size, radius, colors, background }: Icon): Buffer {
   const canvas = createCanvas(size, size);
-  const context = canvas.getContext('2d', { alpha: !background });
+  const context = canvas.getContext('2d');
   if (background) {
     context.fillStyle = background;
     context.fillRect(0, 0, size, size);
