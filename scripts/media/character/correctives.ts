@@ -11,6 +11,7 @@ interface Corrective {
 const { smoothstep } = MathUtils;
 const OUTER_HIP = new Vector3(0.165, 0.9, -0.01);
 const INNER_THIGH = new Vector3(0.03, 0.75, -0.02);
+const GLUTE = new Vector3(0.055, 0.862, -0.09);
 const BACK_OF_HEEL = transformPoint(BIND_SKELETON.left.foot, [0, -0.042, -0.055]);
 const ACHILLES_TENDON = transformPoint(BIND_SKELETON.left.foot, [0, 0.012, -0.04]);
 
@@ -41,6 +42,13 @@ const hipAbduction: Corrective = {
   },
 };
 
+/** Restores the volume of the glute, so that a seated body rests on the pelvis landmark. */
+const hipFlexion: Corrective = {
+  computeOffset: (point) => 0.016 * computeFalloff(point, GLUTE, 0.12),
+  computeStrength: (skeleton, side) =>
+    smoothstep(computeLocalDirection(skeleton[side].thigh, skeleton.spine.pelvis).y, -1, -0.25),
+};
+
 /** Flattens the heel and fills the notch above it. */
 const plantarFlexion: Corrective = {
   computeOffset: (point) =>
@@ -49,4 +57,4 @@ const plantarFlexion: Corrective = {
     smoothstep(-computeLocalDirection(skeleton[side].foot, skeleton[side].shin).z, 0.1, 0.9),
 };
 
-export const CORRECTIVES = [breathing, hipAbduction, plantarFlexion];
+export const CORRECTIVES = [breathing, hipAbduction, hipFlexion, plantarFlexion];

@@ -17,7 +17,7 @@ export async function encodeVideo(
     `-y -v error -f rawvideo -pixel_format rgba -video_size ${VIDEO_SIZE.width}x${VIDEO_SIZE.height}`,
     `-framerate ${FRAME_RATE} -i - -filter_threads 1`,
     '-vf scale=out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p',
-    '-c:v libx264 -threads 1 -preset slow -tune animation -crf 22 -profile:v high -level 3.1',
+    '-c:v libx264 -threads 1 -preset slow -tune animation -crf 23 -profile:v high -level 3.1',
     `-x264-params keyint=infinite:scenecut=0:zones=0,0,q=16/${lastIndex},${lastIndex},q=16`,
     '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv',
     '-movflags +faststart -an',

@@ -114,7 +114,7 @@ export class CharacterPainter {
       const rows = [y * SUPERSAMPLING, (y + 1) * SUPERSAMPLING];
       const startX = Math.floor(Math.min(...buffer.rowStarts.subarray(...rows)) / SUPERSAMPLING);
       const endX = Math.ceil(Math.max(...buffer.rowEnds.subarray(...rows)) / SUPERSAMPLING);
-      for (let x = startX; x < endX; x++) this.resolvePixel(pixels, x, y, face);
+      for (let x = startX; x < endX; x++) if (this.isPixelCovered(x, y)) this.resolvePixel(pixels, x, y, face);
     }
   }
 
@@ -141,6 +141,16 @@ export class CharacterPainter {
     this.screenVertices[offset] = (width - 1) / 2 + scale * viewPoint.x;
     this.screenVertices[offset + 1] = (height - 1) / 2 - scale * viewPoint.y;
     this.screenVertices[offset + 2] = 1 / -viewPoint.z;
+  }
+
+  private isPixelCovered(x: number, y: number): boolean {
+    const { triangles, width } = this.buffer;
+    for (let row = 0; row < SUPERSAMPLING; row++) {
+      const offset = (y * SUPERSAMPLING + row) * width + x * SUPERSAMPLING;
+      for (let column = 0; column < SUPERSAMPLING; column++)
+        if (triangles[offset + column] !== NO_TRIANGLE) return true;
+    }
+    return false;
   }
 
   private getMaterial(triangle: number): number {
@@ -205,7 +215,6 @@ export class CharacterPainter {
 
   private resolvePixel(pixels: Uint8ClampedArray, x: number, y: number, face: FaceTexture): void {
     const coveredCount = this.sumSamples(x, y, face);
-    if (coveredCount === 0) return;
     const offset = (y * this.view.width + x) * 4;
     const backgroundWeight = ((SAMPLE_COUNT - coveredCount) * pixels[offset + 3]) / 255;
     const totalWeight = coveredCount + backgroundWeight;

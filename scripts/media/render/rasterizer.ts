@@ -40,12 +40,9 @@ export function clearVisibilityBuffer({
   rowEnds.fill(0);
 }
 
-/** Returns the x at which the edge between the vertices at offsets `from` and `to` crosses the height `y`. */
-function intersectEdge(vertices: Float32Array, from: number, to: number, y: number): number {
-  return (
-    vertices[from] +
-    ((vertices[to] - vertices[from]) * (y - vertices[from + 1])) / (vertices[to + 1] - vertices[from + 1])
-  );
+/** Returns dx/dy of the edge between the vertices at offsets `from` and `to`. */
+function computeSlope(vertices: Float32Array, from: number, to: number): number {
+  return (vertices[to] - vertices[from]) / (vertices[to + 1] - vertices[from + 1]);
 }
 
 /**
@@ -82,13 +79,22 @@ export function rasterizeTriangles(
     else if (vertices[c + 1] > vertices[bottom + 1]) bottom = c;
     const middle = a + b + c - top - bottom;
 
-    const endY = Math.min(height, Math.ceil(vertices[bottom + 1])) | 0;
-    for (let y = Math.max(0, Math.ceil(vertices[top + 1])) | 0; y < endY; y++) {
-      const longEdgeX = intersectEdge(vertices, top, bottom, y);
-      const shortEdgeX =
-        y < vertices[middle + 1] ? intersectEdge(vertices, top, middle, y) : intersectEdge(vertices, middle, bottom, y);
-      const startX = Math.max(0, Math.min(Math.ceil(longEdgeX) | 0, Math.ceil(shortEdgeX) | 0));
-      const endX = Math.min(width, Math.max(Math.ceil(longEdgeX) | 0, Math.ceil(shortEdgeX) | 0));
+    const topX = vertices[top];
+    const topY = vertices[top + 1];
+    const middleX = vertices[middle];
+    const middleY = vertices[middle + 1];
+    const longSlope = computeSlope(vertices, top, bottom);
+    const upperSlope = computeSlope(vertices, top, middle);
+    const lowerSlope = computeSlope(vertices, middle, bottom);
+
+    // `| 0` keeps the loop counters in integer registers.
+    const endY = Math.min(height, Math.ceil(vertices[bottom + 1]) | 0);
+    for (let y = Math.max(0, Math.ceil(topY) | 0); y < endY; y++) {
+      const longEdgeX = Math.ceil(topX + longSlope * (y - topY)) | 0;
+      const shortEdgeX = Math.ceil(middleX + (y < middleY ? upperSlope : lowerSlope) * (y - middleY)) | 0;
+      if (longEdgeX === shortEdgeX) continue;
+      const startX = Math.max(0, Math.min(longEdgeX, shortEdgeX));
+      const endX = Math.min(width, Math.max(longEdgeX, shortEdgeX));
       if (startX < rowStarts[y]) rowStarts[y] = startX;
       if (endX > rowEnds[y]) rowEnds[y] = endX;
       const rowDepth = originDepth + depthPerY * y;
