@@ -1,16 +1,23 @@
+import { extendPose } from '../../rig/channels';
 import type { Clip } from '../../rig/format';
+import { sideLying } from '../basePoses';
 
+const lifted = extendPose(sideLying, {
+  pelvis: { pitch: 73 },
+  thoracic: { bend: 0 },
+  neck: { bend: 0, twist: 4 },
+  leftArm: { flex: 0, abduct: 107, rotate: 80, elbow: 0, pronate: 0, wrist: 0, fingers: 4 },
+  rightArm: { flex: 4, abduct: 73, rotate: 11, elbow: 86, pronate: 90, wrist: -3, fingers: 0, shrug: 0 },
+  leftLeg: { flex: 0, abduct: -3.5, knee: 0, ankle: 2, invert: -1 },
+  rightLeg: { flex: 0, abduct: -3.5, rotate: -2, knee: 0, ankle: 4, invert: 1 },
+  contacts: ['rightElbow', 'rightPalm', 'rightFootEdge'],
+  selfContacts: [['leftInnerHeel', 'rightInnerHeel']],
+});
+
+/** The left side is on top, as in every side-lying clip. */
 export const sidePlank: Clip = {
   id: 'side-plank',
-  base: {
-    pelvis: { pitch: 63, turn: 90 },
-    neck: { twist: 12 },
-    rightArm: { abduct: 65, rotate: 70, pronate: 85, wrist: 82 },
-    leftArm: { abduct: 116, pronate: -80, fingers: 4 },
-    legs: { abduct: -3.5 },
-    contacts: ['rightPalm', 'rightFootEdge'],
-    selfContacts: [['leftInnerHeel', 'rightInnerHeel']],
-  },
-  camera: { azimuth: 86, elevation: 11 },
-  keyframes: [{ holdSec: 5 }],
+  base: lifted,
+  camera: { azimuth: 112, elevation: 14 },
+  keyframes: [{ holdSec: 4.5 }],
 };

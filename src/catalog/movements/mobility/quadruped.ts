@@ -82,7 +82,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'With one leg straight out to the side, you rock the hips back. It lengthens the inner thigh a little more each time.',
     setupCue: 'From hands and knees, reach one leg out to the side.',
     instructions: [
-      'From hands and knees, straighten your left leg out to the side and plant the foot, toes forward.',
+      'From hands and knees, straighten your left leg out to the side and plant that foot flat.',
       'Exhale and ease your hips back toward your right heel until your left inner thigh stretches.',
       'Inhale and return until your hips are above your knee.',
       'Keep your left knee straight and your spine long throughout.',
@@ -112,7 +112,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     guidance: 'A still stretch on the forearms with the knees wide apart. Time and breath open the inner thighs.',
     setupCue: 'Come to your forearms and slide your knees wide.',
     instructions: [
-      'Turn to face the long edge of your mat and lower from hands and knees onto your forearms.',
+      'From hands and knees, lower onto your forearms with your elbows under your shoulders.',
       'Slide your knees apart, keeping each ankle behind its knee and your feet turned out.',
       'Inhale into your belly, with your back level.',
       'Exhale and let your hips ease back a little, then stay and breathe.',
@@ -120,7 +120,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     cues: ['Let your inner thighs soften.', 'Keep your belly gently lifted.', 'Stay where you can breathe easily.'],
     commonMistakes: ['Letting the lower back sag toward the mat.', 'Sliding wider than the knees find comfortable.'],
     modifications: [
-      'Easier: Bring your knees closer and rest your chest on a cushion.',
+      'Easier: Bring your knees closer together, with a folded towel under each.',
       'Harder: Press your knees into the mat for one breath, then relax a little wider.',
     ],
   },
@@ -144,8 +144,8 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'From all fours, step one foot outside your hands.',
     instructions: [
       'From hands and knees, step your left foot outside your left hand and straighten your right leg behind you.',
-      'Inhale, press into your right hand and turn your chest to sweep your left arm to the ceiling.',
-      'Exhale and turn back, bringing your left hand down in front of your chest.',
+      'Inhale, press into your right hand and turn your chest to sweep your left arm forward and up to the ceiling.',
+      'Exhale and turn back, setting your left hand down inside your foot.',
       'Keep your hips low and your back leg strong as you repeat.',
     ],
     cues: [

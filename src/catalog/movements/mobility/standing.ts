@@ -4,7 +4,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
   {
     id: 'shoulder-rolls',
     name: 'Shoulder rolls',
-    aliases: ['Shoulder circles', 'Shoulder shrugs'],
+    aliases: ['Shoulder circles', 'Elbow circles'],
     focus: ['shoulders', 'neck'],
     goals: ['posture', 'stress_relief'],
     level: 'beginner',
@@ -16,22 +16,23 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     intensity: 1,
     defaultSec: 40,
     metPerMin: 2.3,
-    guidance: 'Slow backward circles of the shoulders. They loosen the upper back and leave the chest more open.',
-    setupCue: 'Stand tall with your arms relaxed at your sides.',
+    guidance:
+      'The elbows lead the shoulders through slow backward circles. It loosens the upper back and leaves the chest more open.',
+    setupCue: 'Stand tall with your fingertips on your shoulders.',
     instructions: [
-      'Stand with your feet hip-width apart and let your arms hang heavy.',
-      'Inhale as you draw both shoulders forward and up toward your ears.',
-      'Exhale as you roll them back and slide them all the way down.',
+      'Stand with your feet hip-width apart and rest your fingertips on top of your shoulders.',
+      'Inhale as you bring your elbows forward and up, letting your shoulders rise with them.',
+      'Exhale as you open your elbows wide and slide your shoulder blades back and down.',
       'Keep circling, one slow roll for each breath.',
     ],
-    cues: ['Forward, up, back, and down.', 'Let your arms hang heavy.', 'Make the circle round and slow.'],
+    cues: ['Forward, up, back, and down.', 'Feel your shoulder blades glide.', 'Make the circle round and slow.'],
     commonMistakes: [
       'Poking the chin forward as the shoulders rise.',
-      'Bending the elbows so that the arms do the circling.',
+      'Circling the elbows while the shoulder blades stay frozen.',
     ],
     modifications: [
-      'Easier: Roll one shoulder at a time in a small circle.',
-      'Harder: Rest your fingertips on your shoulders and draw big circles with your elbows.',
+      'Easier: Let your arms hang and roll just your shoulders.',
+      'Harder: Touch your elbows together in front of you on every circle.',
     ],
   },
   {
@@ -179,7 +180,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Stand with your feet apart and your arms loose.',
     instructions: [
       'Stand with your feet shoulder-width apart and your knees unlocked.',
-      'Exhale and turn your ribs and head to the left, letting your arms wrap around you.',
+      'Exhale and turn your ribs and head to the left, letting your arms swing around with you.',
       'Inhale as you pass through the center and your arms float out.',
       'Exhale and turn to the right, then carry on in an easy rhythm.',
     ],

@@ -82,7 +82,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Come to hands and knees and tuck your toes.',
     instructions: [
       'Set your hands under your shoulders and your knees under your hips, with your toes tucked.',
-      'Exhale, press the mat away and lift both knees about two inches.',
+      'Exhale, press the mat away and lift both knees two or three inches.',
       'Hold there with your back flat and your eyes on the mat.',
       'Take steady breaths into the sides of your ribs.',
     ],
@@ -112,6 +112,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'From all fours, walk your knees back behind your hips.',
     instructions: [
       'Place your hands a little wider than your shoulders, and walk your knees back until your body slopes in one line.',
+      'Let your feet float up, or leave them down if your knees prefer it.',
       'Inhale and bend your elbows back at an angle, lowering your chest toward the mat.',
       'Exhale and press the mat away until your arms are straight.',
       'Move your hips and shoulders together.',

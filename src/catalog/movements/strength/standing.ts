@@ -50,7 +50,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'You bow from the hips with a long back, then stand. It strengthens the back of the body and teaches a good hinge.',
     setupCue: 'Stand with your hands behind your head, knees soft.',
     instructions: [
-      'Stand with your feet hip-width apart, your fingertips behind your ears and your elbows wide.',
+      'Stand with your feet hip-width apart, your fingers behind your head and your elbows wide.',
       'Inhale, soften your knees and push your hips back so that your chest tips forward.',
       'Stop when the backs of your thighs stretch, with your back still flat.',
       'Exhale and squeeze your glutes to stand tall.',
