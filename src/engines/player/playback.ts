@@ -46,7 +46,7 @@ export function getCountdownSec(playback: Playback): number {
 }
 
 /** Returns the length of the current and later steps with their transitions, rounded to at least 1 minute. */
-export function getRemainingMinutes({ steps, stepIndex }: RunProgress | Playback): number {
+export function getRemainingMinutes({ steps, stepIndex }: Pick<RunProgress, 'steps' | 'stepIndex'>): number {
   return estimateMinutes(steps.slice(stepIndex));
 }
 

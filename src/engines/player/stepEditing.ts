@@ -5,20 +5,22 @@ import { isFinished, MS_PER_SEC, type Playback, toRunProgress } from './playback
 import { getTransitionSec } from '../plan';
 import { replaceRemainingSteps } from './runProgress';
 
-export const STEP_ADJUSTMENT_SEC = 15;
+export function clampStepSec(sec: number): number {
+  return Math.min(MAX_STEP_SEC, Math.max(MIN_STEP_SEC, sec));
+}
 
 /** Changes the length of the current step. If more than that has been played, the step ends at the next advance. */
 export function adjustStepLength(playback: Playback, deltaSec: number): Playback {
   const steps = playback.steps.map((step, index) => {
     if (index !== playback.stepIndex) return step;
-    return { ...step, sec: Math.min(MAX_STEP_SEC, Math.max(MIN_STEP_SEC, step.sec + deltaSec)) };
+    return { ...step, sec: clampStepSec(step.sec + deltaSec) };
   });
   return { ...playback, steps };
 }
 
 /** Inserts a copy of the current step after it. */
 export function repeatStep(playback: Playback): Playback {
-  const steps = playback.steps.flatMap((step, index) => (index === playback.stepIndex ? [step, step] : [step]));
+  const steps = playback.steps.flatMap((step, index) => (index === playback.stepIndex ? [step, { ...step }] : [step]));
   return { ...playback, steps };
 }
 

@@ -1,0 +1,27 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { useExitSaving } from '@/hooks/player/useExitSaving';
+import { usePlaybackClock } from '@/hooks/player/usePlaybackClock';
+import { usePlayerCues } from '@/hooks/player/usePlayerCues';
+import { usePlayerSheet } from '@/hooks/player/usePlayerSheet';
+import { useProgressSaving } from '@/hooks/player/useProgressSaving';
+
+import { PlayerLayout } from './PlayerLayout';
+import { PlayerSheet } from './PlayerSheet';
+
+/** The Player while steps remain. */
+export function ActivePlayer() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  usePlaybackClock();
+  useProgressSaving();
+  useExitSaving();
+  usePlayerCues();
+  const { sheetName, openSheet, closeSheet } = usePlayerSheet();
+
+  return (
+    <>
+      <PlayerLayout onOpenSheet={openSheet} />
+      {sheetName && <PlayerSheet name={sheetName} onClose={closeSheet} />}
+    </>
+  );
+}

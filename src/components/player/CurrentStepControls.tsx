@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { DurationStepper } from '@/components/steps/DurationStepper';
+import { StepRow } from '@/components/steps/StepRow';
+import { Button, Icon, ListGroup, Row } from '@/components/ui';
+import { adjustStepLength, type Playback, repeatStep } from '@/engines/player';
+import { useCurrentStep } from '@/hooks/player/usePlayerState';
+import { SPACING } from '@/theme';
+
+interface CurrentStepControlsProps {
+  isLocked?: boolean;
+  onEdit(change: (playback: Playback) => Playback): void;
+}
+
+export function CurrentStepControls({ isLocked, onEdit }: CurrentStepControlsProps) {
+  const { step } = useCurrentStep();
+  return (
+    <ListGroup title="This step">
+      <StepRow step={step} trailing={isLocked && <Icon name="lock-outline" color="accent" />} />
+      <Row wrap justify="space-between" style={styles.controls}>
+        <DurationStepper
+          stepLabel="this step"
+          sec={step.sec}
+          onAdjust={(deltaSec) => onEdit((playback) => adjustStepLength(playback, deltaSec))}
+        />
+        <Button label="Repeat step" icon="repeat" variant="secondary" compact onPress={() => onEdit(repeatStep)} />
+      </Row>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Row, Text } from '@/components/ui';
+import { MAX_STEP_SEC, MIN_STEP_SEC } from '@/types/plan';
+import { formatDuration } from '@/utils/format';
+
+const INCREMENT_SEC = 15;
+
+interface DurationStepperProps {
+  /** Names the step in the buttons' labels. */
+  stepLabel: string;
+  sec: number;
+  onAdjust(deltaSec: number): void;
+}
+
+export function DurationStepper({ stepLabel, sec, onAdjust }: DurationStepperProps) {
+  return (
+    <Row gap="xs">
+      <IconButton
+        icon="minus"
+        label={`Shorten ${stepLabel} by ${INCREMENT_SEC} seconds`}
+        disabled={sec <= MIN_STEP_SEC}
+        onPress={() => onAdjust(-INCREMENT_SEC)}
+      />
+      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.duration}>
+        {formatDuration(sec)}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={`Lengthen ${stepLabel} by ${INCREMENT_SEC} seconds`}
+        disabled={sec >= MAX_STEP_SEC}
+        onPress={() => onAdjust(INCREMENT_SEC)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  duration: { minWidth: 44, fontVariant: ['tabular-nums'] },
+});
