@@ -5,6 +5,8 @@ import { App } from '@/App';
 import { openDatabase } from '@/db/openDatabase';
 import { systemClock } from '@/services/clock/Clock';
 import { deviceFileService } from '@/services/files/deviceFileService';
+import { createStorePurchaseService } from '@/services/purchases/storePurchaseService';
+import { createNotifeeReminderScheduler } from '@/services/reminders/notifeeReminderScheduler';
 import type { Services } from '@/services/Services';
 import { deviceSpeechService } from '@/services/speech/deviceSpeechService';
 import { createDeviceWatchService } from '@/services/watch/deviceWatchService';
@@ -17,6 +19,8 @@ const services: Services = {
   keyValueStore,
   clock: systemClock,
   fileService: deviceFileService,
+  purchaseService: createStorePurchaseService(systemClock),
+  reminderScheduler: createNotifeeReminderScheduler(keyValueStore),
   speechService: deviceSpeechService,
   widgetService: createDeviceWidgetService(keyValueStore),
   watchService: createDeviceWatchService(),

@@ -6,6 +6,8 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { createAdjustableClock } from './adjustableClock';
 import { createBrowserFileService } from './browserFileService';
+import { createFakePurchaseService } from './fakePurchaseService';
+import { createFakeReminderScheduler } from './fakeReminderScheduler';
 import { createFakeWatchService } from './fakeWatchService';
 import { createFakeWidgetService } from './fakeWidgetService';
 import { previewSpeechService } from './previewSpeechService';
@@ -20,6 +22,8 @@ export function createDevServices() {
     keyValueStore: createMMKV(),
     clock,
     fileService: Platform.OS === 'web' ? createBrowserFileService() : deviceFileService,
+    purchaseService: createFakePurchaseService({ clock, keyValueStore }),
+    reminderScheduler: createFakeReminderScheduler({ clock, keyValueStore }),
     speechService: previewSpeechService,
     widgetService: createFakeWidgetService(),
     watchService: createFakeWatchService(),

@@ -1,9 +1,13 @@
 import { createMMKV } from 'react-native-mmkv';
 
-import { createFakeWatchService } from '../dev/fakeWatchService';
-import { createFakeWidgetService } from '../dev/fakeWidgetService';
+import { PRODUCT_IDS } from '@/types/entitlement';
+
 import { createFakeFileService } from './createFakeFileService';
 import { openTestDatabase } from './openTestDatabase';
+import { createFakePurchaseService } from '../dev/fakePurchaseService';
+import { createFakeReminderScheduler } from '../dev/fakeReminderScheduler';
+import { createFakeWatchService } from '../dev/fakeWatchService';
+import { createFakeWidgetService } from '../dev/fakeWidgetService';
 
 /** A Monday morning, in local time. */
 const DEFAULT_TIME = '2027-01-04T09:00';
@@ -21,7 +25,7 @@ function createTestClock(localTime) {
 }
 
 /** Returns one simulated device. Its real SQLite database outlives each launch of the app. */
-export function createTestServices({ time = DEFAULT_TIME } = {}) {
+export function createTestServices({ time = DEFAULT_TIME, premium = false } = {}) {
   const clock = createTestClock(time);
   const database = { ...openTestDatabase(), closeAsync: async () => {} };
 
@@ -31,6 +35,11 @@ export function createTestServices({ time = DEFAULT_TIME } = {}) {
     keyValueStore: createMMKV(),
     clock,
     fileService: createFakeFileService(),
+    purchaseService: createFakePurchaseService({
+      clock,
+      switches: { ownedProductId: premium ? PRODUCT_IDS.yearly : null },
+    }),
+    reminderScheduler: createFakeReminderScheduler({ clock }),
     speechService: { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     widgetService: createFakeWidgetService(),
     watchService: createFakeWatchService(),

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import type { DevServices } from '../devServices';
 import { ClockSection } from './ClockSection';
+import { RemindersSection } from './RemindersSection';
 import { SampleHistorySection } from './SampleHistorySection';
+import { StoreSection } from './StoreSection';
 import { WatchSection } from './WatchSection';
 
 /** Opens from a thin handle on the right edge, which lies in the screens' margin and covers none of their content. */
@@ -21,8 +23,10 @@ export function DevPanel({ services }: { services: DevServices }) {
         style={[styles.handle, { borderColor: colors.outline }]}
       />
       <Sheet visible={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
+        <StoreSection purchaseService={services.purchaseService} />
         <ClockSection clock={services.clock} />
         <SampleHistorySection onLoaded={() => setIsOpen(false)} />
+        <RemindersSection scheduler={services.reminderScheduler} closePanel={() => setIsOpen(false)} />
         <WatchSection watchService={services.watchService} />
       </Sheet>
     </>

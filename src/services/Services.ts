@@ -3,6 +3,8 @@ import type { KeyValueStore } from '@/storage/KeyValueStore';
 
 import type { Clock } from './clock/Clock';
 import type { FileService } from './files/FileService';
+import type { PurchaseService } from './purchases/PurchaseService';
+import type { ReminderScheduler } from './reminders/ReminderScheduler';
 import type { SpeechService } from './speech/SpeechService';
 import type { WatchService } from './watch/WatchService';
 import type { WidgetService } from './widgets/WidgetService';
@@ -13,6 +15,8 @@ export interface Services {
   keyValueStore: KeyValueStore;
   clock: Clock;
   fileService: FileService;
+  purchaseService: PurchaseService;
+  reminderScheduler: ReminderScheduler;
   speechService: SpeechService;
   widgetService: WidgetService;
   watchService: WatchService;

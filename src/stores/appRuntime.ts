@@ -9,13 +9,14 @@ import type { Unsubscribe } from '@/types/common';
 import type { Profile } from '@/types/profile';
 import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
 import type { Dependencies } from '@/usecases/Dependencies';
+import { type EntitlementMonitor, startEntitlementMonitor } from '@/usecases/entitlement/entitlementMonitor';
 import { runBackgroundSyncs } from '@/usecases/runBackgroundSyncs';
 import { createDebouncedTask } from '@/utils/createDebouncedTask';
 import { toLocalDate } from '@/utils/localDate';
 import { logFailure } from '@/utils/logFailure';
 
 import { createDataStore, type DataStore } from './dataStore';
-import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createEntitlementStore, type EntitlementStore, setEntitlementStatus } from './entitlementStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createPaywallStore, type PaywallStore } from './paywallStore';
 
@@ -28,6 +29,7 @@ export interface AppRuntime {
   dependencies: Dependencies;
   dataStore: DataStore;
   entitlementStore: EntitlementStore;
+  entitlementMonitor: EntitlementMonitor;
   noticeStore: NoticeStore;
   paywallStore: PaywallStore;
   /** Removes the subscriptions and closes the database. */
@@ -49,6 +51,9 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
   const getToday = () => toLocalDate(services.clock.getNow());
   const dataStore = createDataStore({ today: getToday(), profile, settings: readSettings(services.keyValueStore) });
   const entitlementStore = createEntitlementStore(services);
+  const entitlementMonitor = startEntitlementMonitor(services, (status) =>
+    setEntitlementStatus(entitlementStore, status),
+  );
   const dependencies = { ...services, databaseQueue, getEntitlement: entitlementStore.getState, refreshDerivedData };
   const backgroundSyncs = createDebouncedTask(() => runBackgroundSyncs(dependencies), BACKGROUND_SYNC_DELAY_MS);
 
@@ -69,9 +74,13 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
   }, DATE_CHECK_INTERVAL_MS);
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') refreshDerivedData();
-    // Timers stop in the background, which would hold back a sync until the next launch.
-    else backgroundSyncs.flush();
+    if (appState === 'active') {
+      refreshDerivedData();
+      entitlementMonitor.checkStore();
+    } else {
+      // Timers stop in the background, which would hold back a sync until the next launch.
+      backgroundSyncs.flush();
+    }
   });
 
   const subscriptions: Unsubscribe[] = [
@@ -81,6 +90,7 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
       backgroundSyncs.schedule();
       backgroundSyncs.flush();
     }),
+    entitlementMonitor.stop,
     () => clearInterval(dateCheckTimer),
     () => appStateSubscription.remove(),
     backgroundSyncs.cancel,
@@ -94,6 +104,7 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
     dependencies,
     dataStore,
     entitlementStore,
+    entitlementMonitor,
     noticeStore: createNoticeStore(),
     paywallStore: createPaywallStore(),
     stop() {

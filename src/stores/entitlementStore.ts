@@ -1,20 +1,22 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-import { resolveEntitlement } from '@/engines/access';
 import type { Services } from '@/services/Services';
-import { readEntitlementCache } from '@/storage/entitlementStorage';
 import type { EntitlementStatus } from '@/types/entitlement';
+import { readCachedEntitlement } from '@/usecases/entitlement/readCachedEntitlement';
 
 export type EntitlementStore = StoreApi<EntitlementStatus>;
 
 /** Starts from the cache, so that launch never waits for the store. */
-export function createEntitlementStore({ keyValueStore, clock }: Services): EntitlementStore {
-  const cache = readEntitlementCache(keyValueStore);
-  const { premiumActive } = resolveEntitlement({ storeEntitlement: null, cache, now: clock.getNow() });
+export function createEntitlementStore(services: Services): EntitlementStore {
   return createStore<EntitlementStatus>(() => ({
-    ...cache,
-    premiumActive,
+    ...readCachedEntitlement(services),
     verificationFailed: false,
     checkPending: true,
   }));
+}
+
+/** Ignores an equal `status`, because each change reloads every open screen. */
+export function setEntitlementStatus(store: EntitlementStore, status: EntitlementStatus): void {
+  if (!shallow(store.getState(), status)) store.setState(status, true);
 }

@@ -12,3 +12,4 @@ export const reminderSchema = z.object({
   notificationIds: z.array(z.string()),
 });
 export type Reminder = z.infer<typeof reminderSchema>;
+export type ReminderKind = Reminder['kind'];

@@ -1,6 +1,7 @@
 import { runIgnoringFailure } from '@/utils/logFailure';
 
 import type { Dependencies } from './Dependencies';
+import { syncReminders } from './reminders/syncReminders';
 import { publishSnapshot } from './snapshot/publishSnapshot';
 import { importWatchCompletions } from './watch/importWatchCompletions';
 
@@ -9,6 +10,7 @@ const BACKGROUND_SYNCS: Record<string, (dependencies: Dependencies) => Promise<u
   // First, so that the other syncs see the sessions that were finished on the watch.
   importWatchCompletions,
   publishSnapshot,
+  syncReminders,
 };
 
 /** Runs every sync in order. One that fails does not stop the others, and runs again after the next change. */

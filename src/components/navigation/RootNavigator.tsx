@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useHasProfile } from '@/hooks/useAppData';
+import { useReminderRouting } from '@/hooks/useReminderRouting';
 import { useTheme } from '@/theme';
 
 /** Every other route needs a profile. */
@@ -10,6 +11,7 @@ const PUBLIC_ROUTE_NAMES = ['onboarding', 'privacy', 'terms', '+not-found'];
 export function RootNavigator() {
   const { colors, reducedMotion } = useTheme();
   const hasProfile = useHasProfile();
+  useReminderRouting();
 
   return (
     <Stack

@@ -1,3 +1,4 @@
+import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ListGroup } from '@/components/ui';
 import { useSettings } from '@/hooks/useAppData';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -13,6 +14,7 @@ export function GeneralSection() {
   const changeSettings = useUpdateSettings();
   return (
     <ListGroup title="General">
+      <RemindersRow />
       <ChoiceRow
         icon="theme-light-dark"
         title="Appearance"

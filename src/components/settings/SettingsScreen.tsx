@@ -1,3 +1,4 @@
+import { PremiumSection } from '@/components/paywall/PremiumSection';
 import { Screen, ScreenTitle, TopBar } from '@/components/ui';
 
 import { AboutSection } from './AboutSection';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <PlanSection />
       <GeneralSection />
       <SoundSection />
+      <PremiumSection />
       <DataSection />
       <AboutSection />
     </Screen>

@@ -17,6 +17,7 @@ import { RestDayCard } from './RestDayCard';
 import { ResumeBanner } from './ResumeBanner';
 import { SessionCard } from './SessionCard';
 import { WeekStrip } from './WeekStrip';
+import { VerificationNotice } from '../paywall/VerificationNotice';
 
 export function TodayScreen() {
   const query = useQuery(loadToday);
@@ -45,6 +46,7 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
         {overview.unfinishedRun && <ResumeBanner run={overview.unfinishedRun} />}
         <DayCard overview={overview} onAskCoach={openCoach} />
         <QuotaAndStreak overview={overview} />
+        <VerificationNotice />
       </Column>
       {selectedDate !== null && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </>

@@ -4,6 +4,9 @@ import type { Entitlement, ProductId } from '@/types/entitlement';
 /** The length of Yearly's free trial, as configured in both stores. */
 export const TRIAL_DAY_COUNT = 3;
 
+/** Applies to queries only, never to a store sheet in which the user pays or signs in. */
+export const STORE_QUERY_TIMEOUT_MS = 8000;
+
 export interface StoreProduct {
   id: ProductId;
   /** The billed amount, formatted by the store in the user's currency. */
@@ -23,7 +26,7 @@ export type PurchaseResult =
 
 export type RestoreResult = { status: 'completed'; entitlement: Entitlement } | { status: 'cancelled' };
 
-/** The app stores' billing. Every call rejects when the store is unreachable, and none has a timeout. */
+/** The app stores' billing. Every call rejects when the store is unreachable. Callers time out the two queries. */
 export interface PurchaseService {
   getProducts(): Promise<ProductListing>;
   /** Shows the store's payment sheet. */

@@ -2,6 +2,7 @@ import { requireNativeModule } from 'expo';
 
 import { type Entitlement, isSubscription, PRODUCT_IDS, type ProductId } from '@/types/entitlement';
 import { logFailure } from '@/utils/logFailure';
+import { withTimeout } from '@/utils/withTimeout';
 
 import { deriveEntitlement } from './deriveEntitlement';
 import {
@@ -12,7 +13,12 @@ import {
   purchaseRecordsSchema,
   syncOutcomeSchema,
 } from './NativeBillingModule';
-import type { ProductListing, PurchaseResult, PurchaseService } from './PurchaseService';
+import {
+  type ProductListing,
+  type PurchaseResult,
+  type PurchaseService,
+  STORE_QUERY_TIMEOUT_MS,
+} from './PurchaseService';
 import { type SelectedOffer, selectOffers } from './selectOffers';
 import type { Clock } from '../clock/Clock';
 
@@ -87,7 +93,9 @@ export function createStorePurchaseService(
     purchase,
     async restore() {
       const status = syncOutcomeSchema.parse(await nativeModule.syncPurchases());
-      return status === 'cancelled' ? { status } : { status, entitlement: await getEntitlement() };
+      if (status === 'cancelled') return { status };
+      // The caller cannot time this query out, because it does not know when the sign-in ends.
+      return { status, entitlement: await withTimeout(getEntitlement(), STORE_QUERY_TIMEOUT_MS) };
     },
     async openManagement(productId) {
       await nativeModule.openManagement(productId && isSubscription(productId) ? productId : null);

@@ -7,6 +7,7 @@ import type { Dependencies } from '../Dependencies';
 const CLEANUP_STEPS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
   ({ databaseQueue }) => databaseQueue.read(purgeDeletedRows),
   clearKeyValueStore,
+  ({ reminderScheduler }) => reminderScheduler.cancelAll(),
   ({ fileService }) => fileService.deleteTemporaryFiles(),
 ];
 

@@ -165,6 +165,15 @@ describe('restore and management', () => {
     expect(nativeModule.syncPurchases).not.toHaveBeenCalled();
   });
 
+  test('the query after the sign-in times out after 8 s', async () => {
+    jest.useFakeTimers();
+    const { service, nativeModule } = createSubject('googlePlay');
+    nativeModule.queryPurchases.mockReturnValue(new Promise(() => {}));
+
+    await Promise.all([expect(service.restore()).rejects.toThrow('Timed out'), jest.advanceTimersByTimeAsync(8000)]);
+    jest.useRealTimers();
+  });
+
   test('closing the sign-in prompt cancels the restore', async () => {
     const { service, nativeModule } = createSubject('appStore');
     nativeModule.syncPurchases.mockResolvedValue('cancelled');

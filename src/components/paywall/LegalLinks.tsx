@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+import { Button } from '../ui';
+
+export function LegalLinks() {
+  return (
+    <>
+      <Button label="Terms" variant="link" onPress={() => router.navigate('/terms')} />
+      <Button label="Privacy" variant="link" onPress={() => router.navigate('/privacy')} />
+    </>
+  );
+}

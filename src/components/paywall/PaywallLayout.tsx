@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { RADII, SPACING } from '@/theme';
+
+import { MovementStill } from '../movements/MovementStill';
+import { Column, Row, Screen, TopBar } from '../ui';
+
+const HERO_MOVEMENT_ID = 'glute-bridge';
+/** The least height, at the normal text size, that leaves the plans visible above pinned actions. */
+const MIN_PINNED_LAYOUT_HEIGHT = 740;
+
+interface PaywallLayoutProps {
+  children: ReactNode;
+  actions: ReactNode;
+}
+
+export function PaywallLayout({ children, actions }: PaywallLayoutProps) {
+  const { height, isLandscape, isWide } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+  const closeBar = <TopBar kind="close" />;
+
+  if (isLandscape && isWide) {
+    return (
+      <Screen width="wide" header={closeBar}>
+        <Row gap="lg" style={styles.columns}>
+          <Column fill>
+            <MovementStill movementId={HERO_MOVEMENT_ID} style={styles.still} />
+          </Column>
+          <Column fill gap="md">
+            {children}
+            {actions}
+          </Column>
+        </Row>
+      </Screen>
+    );
+  }
+
+  if (height / fontScale < MIN_PINNED_LAYOUT_HEIGHT) {
+    return (
+      <Screen header={closeBar}>
+        {children}
+        {actions}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen footer={actions}>
+      <Column style={styles.pinnedContent}>
+        <View style={styles.flexibleHero}>
+          <MovementStill movementId={HERO_MOVEMENT_ID} style={[styles.still, styles.croppedStill]} />
+          {closeBar}
+        </View>
+        {children}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexGrow: 1 },
+  still: { borderRadius: RADII.lg },
+  // The negative margins take back part of the Screen's padding, so that all three plans fit on a phone.
+  pinnedContent: { flexGrow: 1, gap: 14, marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  flexibleHero: { flexGrow: 1, minHeight: 140, padding: SPACING.sm },
+  croppedStill: { position: 'absolute', inset: 0, width: 'auto', aspectRatio: 'auto' },
+});
