@@ -18,7 +18,7 @@ const chestLifted: Pose = {
 export const chestOpener: Clip = {
   id: 'chest-opener',
   base: handsJoined,
-  camera: { azimuth: 104, elevation: 7 },
+  camera: { azimuth: 120, elevation: 7 },
   posterSec: 2.5,
   keyframes: [
     { holdSec: 0.3, transitionSec: 2.2, breath: 'inhaled' },

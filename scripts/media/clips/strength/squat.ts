@@ -13,7 +13,7 @@ const lowered: Pose = {
   thoracic: { flex: -4 },
   neck: { flex: -16 },
   arms: { flex: 123, abduct: 0, elbow: 4, pronate: 20, fingers: 6 },
-  legs: { flex: 117, abduct: 13, rotate: 3, knee: 111, ankle: 34, invert: 0 },
+  legs: { flex: 113, abduct: 13, rotate: 5, knee: 104, ankle: 31, invert: 0 },
 };
 
 export const squat: Clip = {
