@@ -24,6 +24,12 @@ function computeLocalDirection(bone: Transform, parent: Transform): Vector3 {
   return new Vector3(0, -1, 0).applyQuaternion(bone.rotation).applyQuaternion(parent.rotation.clone().invert());
 }
 
+/** +X points away from the midline on both sides. */
+function computeThighDirection(skeleton: Skeleton, side: Side): Vector3 {
+  const direction = computeLocalDirection(skeleton[side].thigh, skeleton.spine.pelvis);
+  return side === 'left' ? direction : direction.setX(-direction.x);
+}
+
 /** Expands the front of the rib cage. */
 const breathing: Corrective = {
   computeOffset: ({ x, y, z }) =>
@@ -36,17 +42,16 @@ const hipAbduction: Corrective = {
   computeOffset: (point) =>
     0.024 * computeFalloff(point, OUTER_HIP, 0.17) +
     0.016 * computeFalloff(point, INNER_THIGH, 0.15) * smoothstep(point.x, 0, 0.03),
-  computeStrength: (skeleton, side) => {
-    const { x } = computeLocalDirection(skeleton[side].thigh, skeleton.spine.pelvis);
-    return smoothstep(side === 'left' ? x : -x, 0.15, 1);
-  },
+  computeStrength: (skeleton, side) => smoothstep(computeThighDirection(skeleton, side).x, 0.15, 1),
 };
 
 /** Restores the volume of the glute, so that a seated body rests on the pelvis landmark. */
 const hipFlexion: Corrective = {
   computeOffset: (point) => 0.016 * computeFalloff(point, GLUTE, 0.12),
-  computeStrength: (skeleton, side) =>
-    smoothstep(computeLocalDirection(skeleton[side].thigh, skeleton.spine.pelvis).y, -1, -0.25),
+  computeStrength: (skeleton, side) => {
+    const { x, y } = computeThighDirection(skeleton, side);
+    return smoothstep(y, -1, -0.25) * (1 + 0.8 * smoothstep(x, 0.05, 0.5));
+  },
 };
 
 /** Flattens the heel and fills the notch above it. */
