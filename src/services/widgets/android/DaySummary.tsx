@@ -2,6 +2,7 @@ import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
 import type { DayContent } from '../dayContent';
 import { StreakLabel } from './StreakLabel';
+import { WeekStrip } from './WeekStrip';
 import { WidgetCaption } from './WidgetCaption';
 import { MAX_TITLE_LINE_COUNT, type WidgetLayout } from './widgetLayout';
 import { WIDGET_FONTS, type WidgetColors } from './widgetTheme';
@@ -14,7 +15,7 @@ interface DaySummaryProps {
   colors: WidgetColors;
 }
 
-/** The title and the detail, with the streak below them when the widget has no card for it. */
+/** The title and the detail, with the week and the streak below them when the widget has no card. */
 export function DaySummary({ content, layout, colors }: DaySummaryProps) {
   const { streakLabel } = content;
 
@@ -47,6 +48,9 @@ export function DaySummary({ content, layout, colors }: DaySummaryProps) {
         maxLines={streakLabel === null ? 2 : 1}
       />
       <FlexWidget style={{ flex: 1 }} />
+      {streakLabel !== null && layout.hasWeekBelow && (
+        <WeekStrip weekDays={content.weekDays} width={layout.columnWidth} colors={colors} />
+      )}
       {streakLabel !== null && !layout.hasCard && (
         <StreakLabel text={streakLabel} size={layout.captionSize} colors={colors} />
       )}

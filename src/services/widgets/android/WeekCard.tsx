@@ -2,13 +2,12 @@ import { FlexWidget, type FlexWidgetStyle, SvgWidget } from 'react-native-androi
 
 import type { DayContent } from '../dayContent';
 import { StreakLabel } from './StreakLabel';
-import { WidgetCaption } from './WidgetCaption';
-import { createLeafSvg, createWeekDaySvg } from './widgetIcons';
+import { WeekStrip } from './WeekStrip';
+import { createLeafSvg } from './widgetIcons';
 import { CARD_WIDTH } from './widgetLayout';
 import type { WidgetColors } from './widgetTheme';
 
-const INITIAL_SIZE = 11;
-const MARK_SIZE = 16;
+const CARD_PADDING = 7;
 const STREAK_SIZE = 13;
 const LEAF_SIZE = 44;
 
@@ -38,18 +37,7 @@ export function WeekCard({ content, colors }: WeekCardProps) {
 
   return (
     <FlexWidget style={cardStyle}>
-      <FlexWidget style={{ flexDirection: 'row', flexGap: 3, marginBottom: 12 }}>
-        {content.weekDays.map((weekDay) => (
-          <FlexWidget key={weekDay.date} style={{ alignItems: 'center', flexGap: 4 }}>
-            <WidgetCaption
-              text={weekDay.initial}
-              size={INITIAL_SIZE}
-              color={weekDay.isToday ? colors.primary : colors.textSecondary}
-            />
-            <SvgWidget svg={createWeekDaySvg(weekDay, colors)} style={{ width: MARK_SIZE, height: MARK_SIZE }} />
-          </FlexWidget>
-        ))}
-      </FlexWidget>
+      <WeekStrip weekDays={content.weekDays} width={CARD_WIDTH - 2 * CARD_PADDING} colors={colors} />
       <StreakLabel text={content.streakLabel} size={STREAK_SIZE} colors={colors} />
     </FlexWidget>
   );

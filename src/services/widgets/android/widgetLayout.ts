@@ -11,6 +11,9 @@ export interface WidgetLayout {
   hasHeading: boolean;
   /** True when a card with the week and the streak stands beside the session. */
   hasCard: boolean;
+  /** True when a tall widget without a card shows the week below the session. */
+  hasWeekBelow: boolean;
+  columnWidth: number;
   captionSize: number;
   titleSize: number;
   titleLineHeight: number;
@@ -18,9 +21,12 @@ export interface WidgetLayout {
 
 export const CARD_WIDTH = 148;
 export const CARD_GAP = 10;
+/** Includes the gap below the strip. */
+export const WEEK_STRIP_HEIGHT = 45;
 export const MAX_TITLE_LINE_COUNT = 3;
 
 const MIN_WIDTH_WITH_CARD = 296;
+const MIN_HEIGHT_WITH_WEEK_BELOW = 200;
 /** A shorter side than this selects the narrow padding. */
 const MIN_REGULAR_SIDE = 140;
 const MIN_TITLE_SIZE = 14;
@@ -35,8 +41,8 @@ const MIN_CAPTION_SIZE = 10.5;
 /** In multiples of the caption's size. "30 min · 40 steps" has this width. */
 const CAPTION_COLUMN_EM = 8.5;
 const CAPTION_LINE_EM = 1.45;
-/** A caption takes at most this share of the height, so that large text leaves room for the title. */
-const MAX_CAPTION_HEIGHT_SHARE = 0.09;
+/** A caption takes at most this share of the text's height, so that large text leaves room for the title. */
+const MAX_CAPTION_HEIGHT_SHARE = 0.11;
 
 /**
  * The widget is drawn once into an image, so nothing in it can scroll or reflow.
@@ -46,15 +52,17 @@ export function calculateWidgetLayout({ width, height, fontScale }: WidgetFrame)
   const padding = Math.min(width, height) < MIN_REGULAR_SIDE ? 10 : 16;
   const hasHeading = height >= MIN_REGULAR_SIDE;
   const hasCard = width >= MIN_WIDTH_WITH_CARD;
+  const hasWeekBelow = !hasCard && height >= MIN_HEIGHT_WITH_WEEK_BELOW;
+  const textHeight = height - 2 * padding - (hasWeekBelow ? WEEK_STRIP_HEIGHT : 0);
   const columnWidth = width - 2 * padding - (hasCard ? CARD_WIDTH + CARD_GAP : 0);
 
   const captionSize = Math.max(
     MIN_CAPTION_SIZE,
-    Math.min(CAPTION_SIZE * fontScale, columnWidth / CAPTION_COLUMN_EM, height * MAX_CAPTION_HEIGHT_SHARE),
+    Math.min(CAPTION_SIZE * fontScale, columnWidth / CAPTION_COLUMN_EM, textHeight * MAX_CAPTION_HEIGHT_SHARE),
   );
   // Below the title are the detail and the streak, or a detail of two lines.
   const captionLineCount = hasHeading ? 3 : 2;
-  const titleHeight = height - 2 * padding - captionLineCount * captionSize * CAPTION_LINE_EM;
+  const titleHeight = textHeight - captionLineCount * captionSize * CAPTION_LINE_EM;
   const fittingTitleSize = titleHeight / (MAX_TITLE_LINE_COUNT * TITLE_LINE_EM + TITLE_PADDING_EM);
   const titleSize = Math.max(MIN_TITLE_SIZE, Math.min(MAX_TITLE_SIZE, columnWidth / TITLE_COLUMN_EM, fittingTitleSize));
 
@@ -62,6 +70,8 @@ export function calculateWidgetLayout({ width, height, fontScale }: WidgetFrame)
     padding,
     hasHeading,
     hasCard,
+    hasWeekBelow,
+    columnWidth,
     captionSize,
     titleSize,
     titleLineHeight: titleSize * TITLE_LINE_EM,
