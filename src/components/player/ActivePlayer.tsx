@@ -5,6 +5,7 @@ import { usePlaybackClock } from '@/hooks/player/usePlaybackClock';
 import { usePlayerCues } from '@/hooks/player/usePlayerCues';
 import { usePlayerSheet } from '@/hooks/player/usePlayerSheet';
 import { useProgressSaving } from '@/hooks/player/useProgressSaving';
+import { useWatchFollowing } from '@/hooks/player/useWatchFollowing';
 
 import { PlayerLayout } from './PlayerLayout';
 import { PlayerSheet } from './PlayerSheet';
@@ -16,6 +17,7 @@ export function ActivePlayer() {
   useProgressSaving();
   useExitSaving();
   usePlayerCues();
+  useWatchFollowing();
   const { sheetName, openSheet, closeSheet } = usePlayerSheet();
 
   return (

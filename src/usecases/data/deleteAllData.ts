@@ -2,11 +2,13 @@ import { clearTables, purgeDeletedRows } from '@/db/eraseDatabase';
 import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
 
 import type { Dependencies } from '../Dependencies';
+import { clearWidgetsAndWatch } from '../snapshot/publishSnapshot';
 
 /** Each step removes a copy of the user's data from outside the tables. */
 const CLEANUP_STEPS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
   ({ databaseQueue }) => databaseQueue.read(purgeDeletedRows),
   clearKeyValueStore,
+  clearWidgetsAndWatch,
   ({ reminderScheduler }) => reminderScheduler.cancelAll(),
   ({ fileService }) => fileService.deleteTemporaryFiles(),
 ];
