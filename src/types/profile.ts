@@ -32,6 +32,8 @@ export const profileSchema = preferencesSchema.safeExtend({
   hiddenMovementIds: z.array(idSchema),
   /** Random for each install, so that equal answers give different plans. */
   seed: z.uint32(),
+  /** Feedback given before this time was about another level. 0 while the level has never changed. */
+  levelChangedAt: timestampSchema.default(0),
   createdAt: timestampSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -11,6 +11,7 @@ export const INITIAL_SCHEMA = `
     caution_areas TEXT NOT NULL,
     hidden_movement_ids TEXT NOT NULL,
     seed INTEGER NOT NULL,
+    level_changed_at INTEGER NOT NULL DEFAULT 0,
     created_at INTEGER NOT NULL
   );
 

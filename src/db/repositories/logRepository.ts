@@ -6,6 +6,7 @@ import { selectDates } from '../selectDates';
 import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '../table';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, completed_at DESC';
+const SELECT_TOTALS = 'SELECT count(*) AS sessionCount, total(active_minutes) AS activeMinutes FROM logs';
 
 export const logTable = defineTable({
   name: 'logs',
@@ -37,9 +38,10 @@ export function listNewestLogs(database: Database, maxCount: number): Promise<Wo
   return selectRecords(database, logTable, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
 }
 
-/** Returns the feedback that was given on the newest `maxCount` logs, newest first. */
-export async function listNewestFeedback(database: Database, maxCount: number): Promise<Feedback[]> {
-  const logs = await listNewestLogs(database, maxCount);
+/** Returns the newest answers to sessions completed after `timestamp`. An unanswered session does not count. */
+export async function listNewestFeedback(database: Database, maxCount: number, timestamp: number): Promise<Feedback[]> {
+  const clause = `WHERE feedback IS NOT NULL AND completed_at > ? ${NEWEST_FIRST} LIMIT ?`;
+  const logs = await selectRecords(database, logTable, clause, [timestamp, maxCount]);
   return logs.flatMap((log) => log.feedback ?? []);
 }
 
@@ -49,9 +51,20 @@ export function listLogDates(database: Database): Promise<LocalDate[]> {
 }
 
 export async function getLogTotals(database: Database): Promise<LogTotals> {
+  const [totals] = await database.getAllAsync<LogTotals>(SELECT_TOTALS, []);
+  return totals;
+}
+
+/** Returns the totals of the program's sessions that were completed at `timestamp` or later. */
+export async function getProgramLogTotals(
+  database: Database,
+  programId: string,
+  timestamp: number,
+): Promise<LogTotals> {
   const [totals] = await database.getAllAsync<LogTotals>(
-    'SELECT count(*) AS sessionCount, total(active_minutes) AS activeMinutes FROM logs',
-    [],
+    `${SELECT_TOTALS} JOIN runs ON runs.id = logs.run_id
+     WHERE json_extract(runs.program_day, '$.programId') = ? AND logs.completed_at >= ?`,
+    [programId, timestamp],
   );
   return totals;
 }

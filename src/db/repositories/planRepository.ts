@@ -21,6 +21,17 @@ export function listDailyPlansFrom(database: Database, startDate: LocalDate): Pr
   return selectRecords(database, planTable, "WHERE source = 'daily' AND date >= ? ORDER BY date", [startDate]);
 }
 
+/** Returns the plans that are saved for later, newest first. */
+export function listSavedPlans(database: Database): Promise<SessionPlan[]> {
+  return selectRecords(database, planTable, 'WHERE saved_for_later = 1 ORDER BY date DESC, rowid DESC');
+}
+
+export async function countSavedPlans(database: Database): Promise<number> {
+  const sql = 'SELECT count(*) AS planCount FROM plans WHERE saved_for_later = 1';
+  const [{ planCount }] = await database.getAllAsync<{ planCount: number }>(sql, []);
+  return planCount;
+}
+
 export function savePlan(database: Database, plan: SessionPlan): Promise<void> {
   return upsertRecords(database, planTable, [plan]);
 }

@@ -64,7 +64,7 @@ export function suggestSession(context: CoachContext, options: SuggestionOptions
   const declinedSessions = previous
     ? [{ date, styles: [], movementIds: previous.draft.steps.map((step) => step.movementId) }]
     : [];
-  const request = { ...context.planRequest, plannedSessions: [...declinedSessions, ...plannedSessions] };
+  const request = { ...context.planRequest, plannedSessions: [...plannedSessions, ...declinedSessions] };
 
   for (const idea of listIdeasToTry(listCoachIdeas(context, filters), previous?.ideaKey)) {
     const emphasis: PlanEmphasis = {

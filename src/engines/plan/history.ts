@@ -3,9 +3,11 @@ import { addDaysToDate, DAYS_PER_WEEK } from '@/utils/localDate';
 
 import type { PlanRequest, RecentSession } from './types';
 
+/** Of two sessions on one date, the later in `sessions` is the newer. */
 function sortNewestFirst(sessions: RecentSession[], request: PlanRequest): RecentSession[] {
   return sessions
     .filter((session) => session.date <= request.date)
+    .reverse()
     .sort((first, second) => Number(second.date > first.date) - Number(second.date < first.date));
 }
 
@@ -16,7 +18,7 @@ export function listCompletedSessions(request: PlanRequest): RecentSession[] {
 
 /** Returns the completed and the planned sessions up to the request's date, newest first. */
 export function listPrecedingSessions(request: PlanRequest): RecentSession[] {
-  return sortNewestFirst([...(request.plannedSessions ?? []), ...request.recentSessions], request);
+  return sortNewestFirst([...request.recentSessions, ...(request.plannedSessions ?? [])], request);
 }
 
 /** Returns the styles that none of `sessions` had in the last 7 days, or no style when those days had no session. */

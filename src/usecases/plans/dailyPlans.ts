@@ -73,7 +73,7 @@ export async function ensureDailyPlan(
 }
 
 /** Returns a string that changes exactly when an answer that shapes a plan does. */
-function createProfileKey(profile: Profile): string {
+export function createProfileKey(profile: Profile): string {
   const { goals, likedStyles, avoidedStyles, cautionAreas, hiddenMovementIds } = profile;
   const sets = [goals, likedStyles, avoidedStyles, cautionAreas, hiddenMovementIds].map((items) => [...items].sort());
   return JSON.stringify([profile.level, profile.minutesPerDay, ...sets]);
@@ -85,6 +85,6 @@ function isCurrent({ generationInputs }: SessionPlan, profileKey: string, { enti
   return entitlement.checkPending || generationInputs.premiumActive === entitlement.premiumActive;
 }
 
-function toPlannedSession({ date, steps }: SessionPlan): RecentSession {
+export function toPlannedSession({ date, steps }: SessionPlan): RecentSession {
   return { date, styles: listSessionStyles(steps), movementIds: steps.map((step) => step.movementId) };
 }

@@ -2,6 +2,7 @@ import type { Database } from '@/db/Database';
 import { listLogsFrom, listNewestFeedback } from '@/db/repositories/logRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { listRunsLoggedFrom } from '@/db/repositories/runRepository';
+import type { CoachSession } from '@/engines/coach';
 import type { PlanRequest, RecentSession } from '@/engines/plan';
 import { listPlayedSteps } from '@/engines/player';
 import type { LocalDate } from '@/types/common';
@@ -12,11 +13,17 @@ import type { RequestContext } from '../Dependencies';
 const RECENT_DAY_COUNT = 7;
 const RECENT_FEEDBACK_COUNT = 10;
 
+type LoggedSession = RecentSession & CoachSession;
+
+interface PlanRequestWithHistory extends PlanRequest {
+  recentSessions: LoggedSession[];
+}
+
 export async function loadPlanRequest(
   database: Database,
   context: RequestContext,
   date: LocalDate,
-): Promise<PlanRequest> {
+): Promise<PlanRequestWithHistory> {
   const profile = await getProfile(database);
   return {
     profile,
@@ -24,16 +31,17 @@ export async function loadPlanRequest(
     seed: profile.seed,
     premiumActive: context.entitlement.premiumActive,
     recentSessions: await listSessionsFrom(database, addDaysToDate(date, -RECENT_DAY_COUNT)),
-    recentFeedback: await listNewestFeedback(database, RECENT_FEEDBACK_COUNT),
+    recentFeedback: await listNewestFeedback(database, RECENT_FEEDBACK_COUNT, profile.levelChangedAt),
   };
 }
 
 /** Returns the logged sessions, oldest first. */
-async function listSessionsFrom(database: Database, startDate: LocalDate): Promise<RecentSession[]> {
+async function listSessionsFrom(database: Database, startDate: LocalDate): Promise<LoggedSession[]> {
   const logs = await listLogsFrom(database, startDate);
   const runs = await listRunsLoggedFrom(database, startDate);
-  return logs.reverse().map(({ date, styles, runId }) => {
-    const steps = runs.find((run) => run.id === runId)?.steps ?? [];
-    return { date, styles, movementIds: listPlayedSteps(steps).map((step) => step.movementId) };
+  return logs.reverse().map(({ date, styles, feedback, runId }) => {
+    const playedSteps = listPlayedSteps(runs.find((run) => run.id === runId)?.steps ?? []);
+    const steps = playedSteps.map(({ playedSec, ...step }) => ({ ...step, sec: playedSec }));
+    return { date, styles, feedback, steps, movementIds: steps.map((step) => step.movementId) };
   });
 }

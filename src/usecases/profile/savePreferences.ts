@@ -14,7 +14,14 @@ export function savePreferences(dependencies: Dependencies, preferences: Prefere
   return commitChange(dependencies, async (database) => {
     const storedProfile = await findProfile(database);
     const baseProfile = storedProfile ?? { id: createId(), hiddenMovementIds: [], seed: createSeed(), createdAt: now };
-    await saveProfile(database, { ...baseProfile, ...preferencesSchema.parse(preferences), preferredDays });
+    const hasLevelChanged = storedProfile !== null && storedProfile.level !== preferences.level;
+    const levelChangedAt = hasLevelChanged ? now : (storedProfile?.levelChangedAt ?? 0);
+    await saveProfile(database, {
+      ...baseProfile,
+      ...preferencesSchema.parse(preferences),
+      preferredDays,
+      levelChangedAt,
+    });
     await recordSchedule(database, { startDate: today, preferredDays });
   });
 }
