@@ -23,15 +23,15 @@ export const PORTRAITS: Record<string, Portrait> = {
     },
   },
   suggesting: {
-    face: { eyes: 'open', mouth: 'halfSmile', browLifts: [0, 4.5], gaze: -2.5 },
+    face: { eyes: 'open', mouth: 'halfSmile', browLifts: [2, 5], gaze: -1.5 },
     posture: { thoracic: { bend: -2, twist: 4 }, neck: { bend: 9, twist: 6 } },
-    gesture: { leftArm: { flex: 28, abduct: -14, rotate: -6, elbow: 140, pronate: 10, wrist: 62, fingers: 10 } },
+    gesture: { leftArm: { flex: 24, abduct: -14, rotate: -12, elbow: 134, pronate: -12, wrist: 58, fingers: 10 } },
   },
   celebrating: {
     face: { eyes: 'smiling', mouth: 'laugh', browLifts: [3.5, 3.5] },
-    posture: { thoracic: { flex: -3 }, neck: { flex: -5, bend: 4 } },
+    posture: { thoracic: { flex: -4, bend: -3 }, neck: { flex: -5, bend: 9 } },
     gesture: {
-      arms: { flex: 62, abduct: 14, rotate: -8, elbow: 122, pronate: 80, wrist: 10, deviate: -20, fingers: 0 },
+      arms: { flex: 60, abduct: -4, rotate: 2, elbow: 130, pronate: 48, wrist: 30, deviate: -14, fingers: 2 },
     },
   },
   resting: {
@@ -50,5 +50,5 @@ export const PORTRAITS: Record<string, Portrait> = {
 /** `size` is three pixels per point at the largest size at which the app shows the crop. */
 export const PORTRAIT_CROPS: Record<'bust' | 'head', { size: number; viewpoint: Viewpoint }> = {
   bust: { size: 660, viewpoint: { position: [-0.08, 1.66, 2.3], target: [0, 1.485, 0] } },
-  head: { size: 216, viewpoint: { position: [-0.06, 1.66, 1.4], target: [0, 1.58, 0] } },
+  head: { size: 216, viewpoint: { position: [-0.06, 1.66, 1.3], target: [0, 1.59, 0] } },
 };
