@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CoachPortrait } from '@/components/coach/CoachPortrait';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { describeNextSession } from '@/components/today/describeNextSession';
 import { Button, Column, QueryScreen, Screen, StatTiles, Text } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
@@ -33,7 +34,7 @@ export function SummaryScreen({ runId, playsChime }: { runId: string; playsChime
   );
 }
 
-function SummaryContent({ log, streak, earnedMilestones, nextSessionDate }: RunSummary) {
+function SummaryContent({ run, log, streak, earnedMilestones, nextSessionDate }: RunSummary) {
   const today = useToday();
   const { height } = useWindowLayout();
 
@@ -64,6 +65,7 @@ function SummaryContent({ log, streak, earnedMilestones, nextSessionDate }: RunS
           ))}
         </Column>
         <FeedbackQuestion log={log} />
+        <ReminderOffer sessionStartedAt={run.startedAt} />
       </Column>
     </Screen>
   );
