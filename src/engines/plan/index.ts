@@ -6,6 +6,7 @@ export { listNarrowingSettings, type NarrowingSetting } from './pool';
 export {
   getCoverMovementId,
   getSessionIntensity,
+  listHighlightMovementIds,
   listKeyFocusAreas,
   listSessionStyles,
   rankByStepSec,

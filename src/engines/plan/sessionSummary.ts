@@ -86,3 +86,19 @@ export function getCoverMovementId(steps: readonly Step[]): string {
     .sort((first, second) => scoreCover(second) - scoreCover(first));
   return coverMovement?.id ?? FALLBACK_COVER_MOVEMENT_ID;
 }
+
+/** Returns `count` characteristic movements in playing order. They differ as far as the session allows. */
+export function listHighlightMovementIds(steps: readonly Step[], count: number): string[] {
+  const movementIds: string[] = [];
+  while (movementIds.length < count) {
+    const otherSteps = steps.filter((step) => !movementIds.includes(step.movementId));
+    // Two stills of one position look alike at a small size.
+    const shownPositions = movementIds.map((movementId) => findMovement(movementId)?.position);
+    const distinctSteps = otherSteps.filter(
+      (step) => !shownPositions.includes(findMovement(step.movementId)?.position),
+    );
+    movementIds.push(getCoverMovementId([distinctSteps, otherSteps].find(({ length }) => length > 0) ?? steps));
+  }
+  const findStepIndex = (movementId: string) => steps.findIndex((step) => step.movementId === movementId);
+  return movementIds.sort((first, second) => findStepIndex(first) - findStepIndex(second));
+}

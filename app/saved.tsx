@@ -1,0 +1,1 @@
+export { SavedSessionsScreen as default } from '@/components/coach/SavedSessionsScreen';

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import type { SessionPlan } from '@/types/plan';
+
+import { describeSession } from './describeSession';
+import { HighlightStills } from './HighlightStills';
+
+/** A coach plan's stills, title and summary. A press opens its steps. */
+export function SessionPreviewLink({ plan, onOpen }: { plan: SessionPlan; onOpen?(): void }) {
+  const description = describeSession(plan);
+
+  function openPreview() {
+    onOpen?.();
+    router.navigate(`/plans/${plan.id}`);
+  }
+
+  return (
+    <Touchable aria-label={`Preview ${plan.title}, ${description}`} onPress={openPreview}>
+      <Column>
+        <HighlightStills steps={plan.steps} />
+        <Row>
+          <Column fill gap="none">
+            <Text variant="heading">{plan.title}</Text>
+            <Text variant="small" color="textSecondary">
+              {description}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color="outline" />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}

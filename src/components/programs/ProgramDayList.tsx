@@ -1,0 +1,40 @@
+import { MovementStill } from '@/components/movements/MovementStill';
+import { STEP_STILL_WIDTH } from '@/components/steps/StepRow';
+import { Icon, ListGroup, ListRow } from '@/components/ui';
+import { estimateMinutes } from '@/engines/plan';
+import { getDayCoverMovementId, getDayState, type ProgramDayState, type ProgramStatus } from '@/engines/programs';
+import type { ProgramDay } from '@/types/program';
+import { formatNumber } from '@/utils/format';
+
+const STATE_LABELS: Record<ProgramDayState, string | null> = { done: 'Done', current: 'Up next', upcoming: null };
+
+const STATE_ICONS = {
+  done: <Icon name="check-circle" color="positive" />,
+  current: <Icon name="play-circle" color="primary" />,
+  upcoming: undefined,
+};
+
+export function ProgramDayList({ status, onSelect }: { status: ProgramStatus; onSelect(day: ProgramDay): void }) {
+  return (
+    <ListGroup title="Day by day">
+      {status.program.days.map((day) => {
+        const dayState = getDayState(status, day);
+        const details = [
+          `Day ${formatNumber(day.dayNumber)}`,
+          `${formatNumber(estimateMinutes(day.steps))} min`,
+          STATE_LABELS[dayState],
+        ];
+        return (
+          <ListRow
+            key={day.dayNumber}
+            leading={<MovementStill movementId={getDayCoverMovementId(status.program, day)} width={STEP_STILL_WIDTH} />}
+            title={day.title}
+            description={details.filter(Boolean).join(' · ')}
+            trailing={STATE_ICONS[dayState]}
+            onPress={() => onSelect(day)}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { Program } from '@/types/program';
+
+export function openProgram(program: Program): void {
+  router.navigate(`/programs/${program.id}`);
+}

@@ -1,0 +1,3 @@
+export { getDayCoverMovementId } from './dayCover';
+export { getDayState, getProgramStatus, type ProgramDayState, type ProgramStatus } from './programStatus';
+export { isAboveLevel, recommendProgram } from './recommendation';

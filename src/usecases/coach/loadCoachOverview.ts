@@ -1,0 +1,31 @@
+import { countRemainingRerolls } from '@/engines/coach';
+import type { CoachFilters } from '@/types/coach';
+import type { SessionPlan } from '@/types/plan';
+
+import { createRequestContext, type Dependencies } from '../Dependencies';
+import { ensureSuggestion, loadCoachScope } from './currentSuggestion';
+import { listResumableRuns } from '../runs/runExpiry';
+
+export interface CoachOverview {
+  /** Null when no session satisfies the filters and the profile. */
+  plan: SessionPlan | null;
+  isStarted: boolean;
+  filters: CoachFilters;
+  /** Null when there is no limit. */
+  remainingRerollCount: number | null;
+}
+
+export function loadCoachOverview(dependencies: Dependencies): Promise<CoachOverview> {
+  const context = createRequestContext(dependencies);
+  return dependencies.databaseQueue.write(async (database) => {
+    const scope = await loadCoachScope(database, dependencies.keyValueStore, context);
+    const plan = (await ensureSuggestion(scope))?.draft ?? null;
+    const runs = await listResumableRuns(database, context.now);
+    return {
+      plan,
+      isStarted: runs.some((run) => run.planId === plan?.id),
+      filters: scope.filters,
+      remainingRerollCount: countRemainingRerolls(scope.rerollCount, context.entitlement.premiumActive),
+    };
+  });
+}
