@@ -23,7 +23,7 @@ export function SummaryImage({ summary }: { summary: WeekSummary }) {
     <ThemeContext value={IMAGE_THEME}>
       <View style={styles.image}>
         <View style={styles.watermark}>
-          <SorrelMark size={220} color={LIGHT_COLORS.decorRose} />
+          <SorrelMark size={220} />
         </View>
         <Column gap="xs">
           <ImageText variant="label" color="onPrimary">
@@ -45,7 +45,7 @@ export function SummaryImage({ summary }: { summary: WeekSummary }) {
           </ImageText>
         </View>
         <Row justify="center" style={styles.brand}>
-          <SorrelMark size={24} color={LIGHT_COLORS.onPrimary} />
+          <SorrelMark size={24} />
           <ImageText variant="heading" color="onPrimary">
             Sorrel
           </ImageText>
@@ -74,7 +74,7 @@ function ImageText(props: ComponentProps<typeof Text>) {
 
 const styles = StyleSheet.create({
   image: { gap: 16, padding: SPACING.md, paddingTop: 28, backgroundColor: LIGHT_COLORS.primary, overflow: 'hidden' },
-  watermark: { position: 'absolute', top: -30, right: -50, opacity: 0.25 },
+  watermark: { position: 'absolute', top: -30, right: -50, opacity: 0.14 },
   panel: { gap: SPACING.sm, padding: 16, borderRadius: RADII.md, backgroundColor: LIGHT_COLORS.background },
   brand: { gap: 8 },
 });

@@ -1,3 +1,4 @@
+import type { Database } from '@/db/Database';
 import { findLogDateRange, type HistoryEntry, listNewestHistoryEntries } from '@/db/repositories/historyRepository';
 import { getLogTotals } from '@/db/repositories/logRepository';
 import { listMilestones } from '@/db/repositories/milestoneRepository';
@@ -24,16 +25,17 @@ export interface ProgressOverview {
 
 export function loadProgressOverview(dependencies: Dependencies): Promise<ProgressOverview> {
   const { today } = createRequestContext(dependencies);
+  return dependencies.databaseQueue.read((database) => readProgressOverview(database, today));
+}
 
-  return dependencies.databaseQueue.read(async (database) => {
-    const totals = { ...(await getLogTotals(database)), streak: await loadStreak(database, today) };
-    const earnedKinds = (await listMilestones(database)).map(({ kind }) => kind);
-    const { firstDate = today, lastDate = today } = (await findLogDateRange(database)) ?? {};
-    return {
-      totals,
-      milestones: listMilestoneProgress(totals, earnedKinds),
-      recentEntries: await listNewestHistoryEntries(database, RECENT_ENTRY_COUNT),
-      dateRange: { firstDate: firstDate < today ? firstDate : today, lastDate: lastDate > today ? lastDate : today },
-    };
-  });
+export async function readProgressOverview(database: Database, today: LocalDate): Promise<ProgressOverview> {
+  const totals = { ...(await getLogTotals(database)), streak: await loadStreak(database, today) };
+  const earnedKinds = (await listMilestones(database)).map(({ kind }) => kind);
+  const { firstDate = today, lastDate = today } = (await findLogDateRange(database)) ?? {};
+  return {
+    totals,
+    milestones: listMilestoneProgress(totals, earnedKinds),
+    recentEntries: await listNewestHistoryEntries(database, RECENT_ENTRY_COUNT),
+    dateRange: { firstDate: firstDate < today ? firstDate : today, lastDate: lastDate > today ? lastDate : today },
+  };
 }
