@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Notice } from '@/stores/noticeStore';
 
@@ -7,5 +8,12 @@ import { useAppRuntime } from './useAppRuntime';
 /** Returns a function that shows a short message over the current screen or sheet. */
 export function useShowNotice(): (message: string, action?: Notice['action']) => void {
   const { noticeStore } = useAppRuntime();
-  return useCallback((message, action) => noticeStore.setState({ notice: { message, action } }), [noticeStore]);
+  return useCallback(
+    (message, action) => {
+      // The keyboard would cover the notice.
+      Keyboard.dismiss();
+      noticeStore.setState({ notice: { message, action } });
+    },
+    [noticeStore],
+  );
 }

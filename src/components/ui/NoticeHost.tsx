@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHostedNotice } from '@/hooks/useHostedNotice';
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Keeps the notice below the top bar, so that Back and Exit stay reachable. */
-const TOP_OFFSET = MIN_TOUCH_SIZE + 2 * SPACING.sm;
+/** Keeps the notice above the tab bar and a screen's main button. */
+const BOTTOM_OFFSET = BUTTON_HEIGHT + SPACING.lg;
 
 /** Shows the current notice over its parent. The root layout and every sheet have one. */
 export function NoticeHost() {
@@ -27,7 +27,7 @@ export function NoticeHost() {
   }
 
   return (
-    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Row role="alert" gap="xs" style={[styles.notice, { backgroundColor: colors.primary }]}>
         <Column fill gap="none" align="flex-start">
           <Text variant="small" color="onPrimary" style={action && styles.messageAboveAction}>

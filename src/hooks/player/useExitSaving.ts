@@ -21,7 +21,7 @@ export function useExitSaving(): void {
       if (isFinished(playback)) return;
       runAction(async (dependencies) => {
         await exitRun(dependencies, run.id, toRunProgress(playback));
-        showNotice('Your progress is saved. Resume from Today.');
+        showNotice('Your progress is saved.');
       }, PROGRESS_FAILURE_MESSAGE);
     };
   }, [store, runAction, showNotice]);
