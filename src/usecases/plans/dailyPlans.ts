@@ -1,5 +1,5 @@
 import type { Database } from '@/db/Database';
-import { deletePlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
+import { deletePlan, findPlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
 import { findProfile, getProfile } from '@/db/repositories/profileRepository';
 import { hasRunForPlan } from '@/db/repositories/runRepository';
 import { generateSessionPlan, listSessionStyles, type RecentSession } from '@/engines/plan';
@@ -43,14 +43,14 @@ export async function ensureDailyPlan(
 ): Promise<SessionPlan | null> {
   const id = getDailyPlanId(date);
   const profileKey = createProfileKey(await getProfile(database));
-  const storedPlans = await listDailyPlansFrom(database, context.today);
-  const storedPlan = storedPlans.find((plan) => plan.id === id);
+  const storedPlan = await findPlan(database, id);
   if (storedPlan && (isCurrent(storedPlan, profileKey, context) || (await hasRunForPlan(database, id)))) {
     return storedPlan;
   }
 
   const request = await loadPlanRequest(database, context, date);
   const loggedDates = request.recentSessions.map((session) => session.date);
+  const storedPlans = await listDailyPlansFrom(database, context.today);
   const earlierPlans = storedPlans.filter((plan) => plan.date < date && !loggedDates.includes(plan.date));
   const draft = generateSessionPlan({ ...request, plannedSessions: earlierPlans.map(toPlannedSession) });
   if (!draft) {
