@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CoachPortrait } from '@/components/coach/CoachPortrait';
+import { ProgramProgressCard } from '@/components/programs/ProgramProgressCard';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { describeNextSession } from '@/components/today/describeNextSession';
 import { Button, Column, QueryScreen, Screen, StatTiles, Text } from '@/components/ui';
@@ -60,6 +61,7 @@ function SummaryContent({ run, log, streak, earnedMilestones, nextSessionDate }:
               { value: formatNumber(streak), label: 'day streak' },
             ]}
           />
+          {run.programDay && <ProgramProgressCard programId={run.programDay.programId} />}
           {earnedMilestones.map((kind) => (
             <MilestoneCard key={kind} kind={kind} />
           ))}

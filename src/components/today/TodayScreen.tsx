@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
+import { CoachSheet } from '@/components/coach/CoachSheet';
+import { LevelUpOffer } from '@/components/coach/LevelUpOffer';
+import { SavedSessionsLink } from '@/components/coach/SavedSessionsLink';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
+import { ActiveProgramCards } from '@/components/programs/ActiveProgramCards';
 import { Column, QueryView, Screen, ScreenTitle } from '@/components/ui';
 import { useQuery } from '@/hooks/useQuery';
 import type { LocalDate } from '@/types/common';
@@ -30,7 +34,7 @@ export function TodayScreen() {
 
 function TodayContent({ overview }: { overview: TodayOverview }) {
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const [, setIsCoachOpen] = useState(false);
+  const [isCoachOpen, setIsCoachOpen] = useState(false);
   const openCoach = () => setIsCoachOpen(true);
 
   return (
@@ -44,10 +48,14 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
         <WeekStrip week={overview.week} today={overview.today} onSelectDate={setSelectedDate} />
         <CoachGreeting overview={overview} onAskCoach={openCoach} />
         {overview.unfinishedRun && <ResumeBanner run={overview.unfinishedRun} />}
+        <LevelUpOffer />
         <DayCard overview={overview} onAskCoach={openCoach} />
         <QuotaAndStreak overview={overview} />
         <VerificationNotice />
+        <ActiveProgramCards />
+        <SavedSessionsLink />
       </Column>
+      <CoachSheet visible={isCoachOpen} onClose={() => setIsCoachOpen(false)} />
       {selectedDate !== null && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </>
   );
