@@ -1,23 +1,24 @@
-import { extendPose } from '../../rig/channels';
 import type { Clip } from '../../rig/format';
-import { standing } from '../basePoses';
 
+/** The left leg is the standing leg. */
 export const tree: Clip = {
   id: 'tree',
-  base: extendPose(standing, {
-    pelvis: { turn: 90, pitch: 2 },
-    lumbar: { bend: 2 },
-    arms: { flex: -8, abduct: 172, rotate: 88, elbow: 46, pronate: -88, wrist: 32, fingers: 0 },
-    rightLeg: { abduct: -5 },
-    leftLeg: { flex: 36, abduct: 52, rotate: 52, knee: 158, ankle: 14, invert: 20 },
-    contacts: ['rightSole'],
+  base: {
+    pelvis: { pitch: -3, turn: 90 },
+    lumbar: { bend: -3 },
+    arms: { flex: -8, abduct: 174, rotate: 89, elbow: 48, pronate: -90, wrist: 38 },
+    leftLeg: { flex: -2, abduct: -5, rotate: 2, ankle: 4, invert: -8 },
+    rightLeg: { flex: 40, abduct: 62, rotate: 49, knee: 158, invert: 19 },
+    contacts: ['leftSole'],
     selfContacts: [
-      ['leftArch', 'rightInnerThigh'],
+      ['rightArch', 'leftInnerThigh'],
       ['leftPalm', 'rightPalm'],
       ['leftFingertips', 'rightFingertips'],
     ],
-  }),
-  camera: { azimuth: 86, elevation: 8 },
-  keyframes: [{ holdSec: 5 }],
-  oscillation: { count: 1, amplitude: { lumbar: { bend: 0.8 } } },
+  },
+  camera: { azimuth: 88, elevation: 8 },
+  keyframes: [
+    { breath: 'exhaled', transitionSec: 3 },
+    { arms: { abduct: 178, elbow: 38, wrist: 32 }, breath: 'inhaled', transitionSec: 3 },
+  ],
 };

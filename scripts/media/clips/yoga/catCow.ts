@@ -1,30 +1,30 @@
+import { extendPose } from '../../rig/channels';
 import type { Clip } from '../../rig/format';
 import { quadruped } from '../basePoses';
 
 export const catCow: Clip = {
   id: 'cat-cow',
-  base: quadruped,
-  camera: { azimuth: 75, elevation: 12 },
+  base: extendPose(quadruped, {
+    pelvis: { pitch: 40 },
+    lumbar: { flex: 33 },
+    thoracic: { flex: 36 },
+    neck: { flex: 30 },
+    arms: { flex: 116, wrist: 79, protract: 9 },
+    legs: { flex: 38, knee: 88, invert: -2, toes: -5 },
+  }),
+  camera: { azimuth: 78, elevation: 12 },
   keyframes: [
+    { breath: 'exhaled', holdSec: 0.7, transitionSec: 2.6 },
     {
-      pelvis: { pitch: 102 },
+      pelvis: { pitch: 100 },
       lumbar: { flex: -22 },
       thoracic: { flex: -24 },
-      neck: { flex: -42 },
-      arms: { flex: 60, protract: 6 },
-      legs: { flex: 102 },
+      neck: { flex: -28 },
+      arms: { flex: 57, wrist: 81, protract: 6 },
+      legs: { flex: 101, knee: 92 },
+      breath: 'inhaled',
       holdSec: 0.7,
-      transitionSec: 2.3,
-    },
-    {
-      pelvis: { pitch: 44 },
-      lumbar: { flex: 36 },
-      thoracic: { flex: 38 },
-      neck: { flex: 30 },
-      arms: { flex: 120, protract: 10 },
-      legs: { flex: 44 },
-      holdSec: 0.7,
-      transitionSec: 2.3,
+      transitionSec: 2.6,
     },
   ],
 };

@@ -1,28 +1,26 @@
-import { extendPose } from '../../rig/channels';
 import type { Clip } from '../../rig/format';
-import { kneeling } from '../basePoses';
 
+/** The left leg is the front leg. */
 export const lowLunge: Clip = {
   id: 'low-lunge',
-  base: extendPose(kneeling, {
-    rightLeg: { flex: 86, knee: 68, ankle: -18 },
-    leftLeg: { flex: -4, knee: 86 },
-    contacts: ['rightSole', 'leftKnee', 'leftInstep'],
-  }),
-  camera: { azimuth: 66, elevation: 10 },
-  posterSec: 3.5,
+  base: {
+    pelvis: { pitch: 12 },
+    lumbar: { flex: -11 },
+    thoracic: { flex: -8 },
+    neck: { flex: 2 },
+    arms: { flex: 176, abduct: 8, rotate: -45, elbow: 3, pronate: -45, fingers: 3 },
+    leftLeg: { flex: 116, knee: 108, ankle: 4 },
+    rightLeg: { flex: -24, knee: 54, ankle: -60, invert: -2, toes: -5 },
+    contacts: ['leftSole', 'rightKnee', 'rightInstep'],
+  },
+  camera: { azimuth: 72, elevation: 10 },
   keyframes: [
-    { holdSec: 0.3, transitionSec: 2.5 },
+    { breath: 'exhaled', transitionSec: 3 },
     {
-      pelvis: { pitch: 14 },
-      lumbar: { flex: -14 },
-      thoracic: { flex: -10 },
-      neck: { flex: 4 },
-      arms: { flex: 178, abduct: 12, rotate: -15, elbow: 4, fingers: 4 },
-      rightLeg: { flex: 110, knee: 102, ankle: 6 },
-      leftLeg: { flex: -18, knee: 58 },
-      holdSec: 1.7,
-      transitionSec: 2.5,
+      leftLeg: { flex: 111, knee: 96, ankle: -3 },
+      rightLeg: { flex: -15, knee: 63 },
+      breath: 'inhaled',
+      transitionSec: 3,
     },
   ],
 };

@@ -1,25 +1,27 @@
-import { extendPose } from '../../rig/channels';
 import type { Clip } from '../../rig/format';
-import { standing } from '../basePoses';
 
+/** The left leg is the front leg. */
 export const warrior2: Clip = {
   id: 'warrior-2',
-  base: extendPose(standing, {
-    pelvis: { turn: 72 },
-    lumbar: { twist: 5 },
-    thoracic: { twist: 13 },
-    neck: { twist: -66 },
-    arms: { abduct: 89, elbow: 0, fingers: 3 },
-    rightLeg: { flex: 50, abduct: 66, rotate: 38, knee: 75 },
-    leftLeg: { flex: -23, abduct: 48, rotate: 8, ankle: 26, invert: 42 },
-  }),
-  camera: { azimuth: 86, elevation: 9 },
+  base: {
+    pelvis: { pitch: -3, tilt: -1, turn: 110 },
+    lumbar: { twist: -6 },
+    thoracic: { twist: -14 },
+    neck: { twist: 68 },
+    arms: { abduct: 90, rotate: 20, pronate: 20, fingers: 3 },
+    leftLeg: { flex: 40, abduct: 61, rotate: 45, knee: 66 },
+    rightLeg: { flex: -21, abduct: 36, rotate: 14, ankle: 16, invert: 42 },
+    contacts: ['soles'],
+  },
+  camera: { azimuth: 94, elevation: 9 },
   keyframes: [
-    { holdSec: 3, transitionSec: 1.5 },
+    { breath: 'exhaled', transitionSec: 3 },
     {
-      rightLeg: { flex: 32, abduct: 58, rotate: 54, knee: 54, ankle: -10 },
-      leftLeg: { flex: -22, abduct: 43 },
-      transitionSec: 1.5,
+      pelvis: { pitch: -2, turn: 111 },
+      leftLeg: { flex: 36, abduct: 57, rotate: 49, knee: 57, ankle: -5 },
+      rightLeg: { invert: 39 },
+      breath: 'inhaled',
+      transitionSec: 3,
     },
   ],
 };

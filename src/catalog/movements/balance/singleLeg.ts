@@ -82,9 +82,9 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Stand with your hands on your hips and knees soft.',
     instructions: [
       'Stand on your right foot with the knee soft and your hands on your hips.',
-      'Exhale and tap your left toes in front of you, then inhale and draw the foot back in.',
-      'Tap out to the side and return, then tap behind you and return.',
-      'Keep your weight on your standing leg the whole time.',
+      'Tap your left toes in front of you, then out to the side, then behind you.',
+      'Bring the foot forward past your standing ankle, and go around again.',
+      'Breathe evenly, and keep your weight on your standing leg the whole time.',
     ],
     cues: [
       'Tap front, side and back.',

@@ -50,7 +50,7 @@ export const TWO_LEG_MOVEMENTS: MovementDefinition[] = [
       'A slow sway from one foot to the other. It wakes up your feet and ankles and shows you where your center is.',
     setupCue: 'Stand with your feet a little wider than your hips.',
     instructions: [
-      'Stand with your feet a little wider than your hips and your arms loose.',
+      'Stand with your feet wider than your hips and your arms a little away from your sides.',
       'Exhale and glide your weight over your left foot until your right heel lifts.',
       'Inhale back through the center, then exhale over to your right foot.',
       'Keep swaying slowly, with your body upright and your shoulders level.',

@@ -124,7 +124,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Take a wide stance, front knee bent and arms out.',
     instructions: [
       'Start in Warrior II, with your feet wide, your left foot turned out and that knee bent.',
-      'Rest your right hand lightly on your back leg.',
+      'Rest your right hand lightly on your back thigh.',
       'Inhale, sweep your left arm up and arc it back over your head.',
       'Keep your front knee bent as you exhale, and breathe into your left ribs.',
     ],

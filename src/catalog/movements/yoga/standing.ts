@@ -150,7 +150,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Step your right foot a short stride back, heel down and toes turned slightly out.',
       'Square your hips to the front, straighten both legs and inhale to grow tall.',
-      'Exhale and fold over your left leg, sliding your hands down to your shin.',
+      'Exhale and fold over your left leg, sliding your hands down to your shin or ankle.',
       'Lengthen your spine on each inhale, and fold a little deeper on each exhale.',
     ],
     cues: ['Draw your front hip back.', 'Press your back heel down.', 'Lead with your chest.'],
