@@ -1,4 +1,5 @@
-import { Card, Column, IconBadge, Row, Text } from '@/components/ui';
+import { MilestoneIcon } from '@/components/progress/MilestoneIcon';
+import { Card, Column, Row, Text } from '@/components/ui';
 import { MILESTONE_LABELS } from '@/engines/progress';
 import type { MilestoneKind } from '@/types/milestone';
 
@@ -6,7 +7,7 @@ export function MilestoneCard({ kind }: { kind: MilestoneKind }) {
   return (
     <Card accessible padding="sm">
       <Row>
-        <IconBadge icon="sprout" tone="positive" />
+        <MilestoneIcon kind={kind} earned />
         <Column fill gap="none">
           <Text variant="label" color="positive">
             Milestone earned

@@ -8,6 +8,7 @@ export { Column, Row } from './Flex';
 export { Icon, ICON_FONT_ASSETS, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
+export { IndexPicker } from './IndexPicker';
 export { ListGroup, ListRow } from './ListRow';
 export { NotFoundScreen } from './NotFoundScreen';
 export { NoticeHost } from './NoticeHost';
