@@ -4,9 +4,9 @@ import type { StreakHistory } from '@/types/snapshot';
 import { addDaysToDate, fromEpochDay } from '@/utils/localDate';
 
 /** How far back a session that the phone has not received can still repair the watch's streak. */
-export const HISTORY_DAY_COUNT = 28;
+const HISTORY_DAY_COUNT = 28;
 
-/** Summarizes any length of history, so that the streak from `input.today` to `lastDate` needs no further pass over it. */
+/** Summarizes the history, so that the streaks from `input.today` to `lastDate` need no further pass over it. */
 export function createStreakHistory(input: StreakInput, lastDate: LocalDate): StreakHistory {
   const startDate = addDaysToDate(input.today, -HISTORY_DAY_COUNT);
   const earlierLogDates = input.logDates.filter((date) => date < startDate);

@@ -7,7 +7,7 @@ import type { WatchCompletion } from '@/types/watch';
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { recordCompletedRun } from '../runs/recordCompletedRun';
 
-/** Writes a completed run outside the quota, and its log. A repeat, or a completion of deleted data, changes nothing. */
+/** Writes a completed run outside the quota, and its log. A repeat, or one from a deleted dataset, is ignored. */
 export async function recordWatchCompletion(dependencies: Dependencies, completion: WatchCompletion): Promise<void> {
   const isRecorded = await dependencies.databaseQueue.write(async (database) => {
     const { datasetId } = ensureWatchLinkState(dependencies.keyValueStore);

@@ -5,11 +5,14 @@ import { listMilestones } from '@/db/repositories/milestoneRepository';
 import { findRun } from '@/db/repositories/runRepository';
 import { sumStepSec } from '@/engines/plan';
 import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
-import { clearWidgetsAndWatch, publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
+import { deleteAllData } from '@/usecases/data/deleteAllData';
+import { savePreferences } from '@/usecases/profile/savePreferences';
+import { deleteHistoryEntry } from '@/usecases/progress/deleteHistoryEntry';
+import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 import { loadToday } from '@/usecases/today/loadToday';
 
 import { createWatchCompletion } from '../../../../dev/fakeWatchService';
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
 import { importWatchCompletions } from '../importWatchCompletions';
 
 let consoleWarn;
@@ -106,9 +109,20 @@ describe('a completion', () => {
     expect(dependencies.watchService.store.getState().snapshot.acknowledgedCompletionIds).toEqual([completion.id]);
   });
 
+  it('does not bring back a log that the user deleted when it is sent again', async () => {
+    const { dependencies, completion } = await createPairedDevices();
+    await receiveCompletion(dependencies, completion);
+    await deleteHistoryEntry(dependencies, (await listLogs(dependencies))[0].id);
+
+    await receiveCompletion(dependencies, completion);
+
+    expect(await listLogs(dependencies)).toEqual([]);
+  });
+
   it('is ignored when it dates from before Delete all data', async () => {
     const { dependencies, completion } = await createPairedDevices();
-    await clearWidgetsAndWatch(dependencies);
+    await deleteAllData(dependencies);
+    await savePreferences(dependencies, TEST_PREFERENCES);
 
     await receiveCompletion(dependencies, completion);
 
