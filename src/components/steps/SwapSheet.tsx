@@ -1,4 +1,4 @@
-import { FOCUS_LABELS, STYLE_LABELS } from '@/catalog/labels';
+import { describeMovement } from '@/components/movements/describeMovement';
 import { MovementStill } from '@/components/movements/MovementStill';
 import { ListGroup, ListRow, Sheet, Text } from '@/components/ui';
 import { listSwapCandidates } from '@/engines/plan';
@@ -40,7 +40,7 @@ export function SwapSheet({ steps, stepIndex, firstEditableIndex, onSelect, onCl
               key={movement.id}
               leading={<MovementStill movementId={movement.id} width={STEP_STILL_WIDTH} />}
               title={movement.name}
-              description={`${STYLE_LABELS[movement.style]} · ${FOCUS_LABELS[movement.focus[0]]}`}
+              description={describeMovement(movement)}
               onPress={() => onSelect(movement.id)}
             />
           ))}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { SettingsButton } from '@/components/navigation/SettingsButton';
+import { Screen, ScreenTitle } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { SPACING } from '@/theme';
+import type { Movement } from '@/types/movement';
+
+import { MovementBrowser } from './MovementBrowser';
+
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 5;
+const TARGET_COLUMN_WIDTH = 200;
+
+export function ExploreScreen() {
+  const { width } = useWindowLayout();
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_COLUMN_WIDTH)));
+
+  return (
+    <Screen scrollable={false} width="wide">
+      <View style={styles.fullWidth}>
+        <MovementBrowser
+          columnCount={columnCount}
+          onSelect={openMovement}
+          title={
+            <View style={styles.title}>
+              <ScreenTitle title="Explore" action={<SettingsButton />} />
+            </View>
+          }
+        />
+      </View>
+    </Screen>
+  );
+}
+
+function openMovement(movement: Movement): void {
+  router.navigate(`/movements/${movement.id}`);
+}
+
+const styles = StyleSheet.create({
+  // The list has its own side padding, so that its scroll indicator lies at the edge of the screen.
+  fullWidth: { flex: 1, marginHorizontal: -SPACING.md },
+  title: { paddingTop: SPACING.md },
+});

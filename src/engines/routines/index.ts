@@ -1,0 +1,2 @@
+export { parseStepSec } from './parseStepSec';
+export * from './routineForm';

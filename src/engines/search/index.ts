@@ -1,0 +1,1 @@
+export { MAX_QUERY_LENGTH, type MovementFilter, searchMovements } from './searchMovements';
