@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ProductId } from '@/types/entitlement';
 import type { PurchaseOutcome, RestoreOutcome } from '@/usecases/entitlement/entitlementMonitor';
 
 import { useAppRuntime } from './useAppRuntime';
+import { useBusyAction } from './useBusyAction';
 import { useRunAction } from './useRunAction';
 
 export const STORE_UNREACHABLE_MESSAGE = 'Couldn’t reach the store. Check your connection and try again.';
@@ -38,21 +39,18 @@ export interface Billing {
 export function useBilling(showOutcome: (message: string) => void): Billing {
   const { entitlementMonitor } = useAppRuntime();
   const runAction = useRunAction();
-  const [activeRequest, setActiveRequest] = useState<BillingRequest | null>(null);
-  // A double tap can arrive before the render that shows `activeRequest`.
-  const isRequestActive = useRef(false);
+  const { isBusy, runAction: runExclusiveAction } = useBusyAction();
+  const [lastRequest, setLastRequest] = useState<BillingRequest | null>(null);
 
-  async function runRequest(request: BillingRequest, getMessage: () => Promise<string>): Promise<void> {
-    if (isRequestActive.current) return;
-    isRequestActive.current = true;
-    setActiveRequest(request);
-    showOutcome(await getMessage());
-    isRequestActive.current = false;
-    setActiveRequest(null);
+  function runRequest(request: BillingRequest, getMessage: () => Promise<string>): void {
+    runExclusiveAction(async () => {
+      setLastRequest(request);
+      showOutcome(await getMessage());
+    });
   }
 
   return {
-    activeRequest,
+    activeRequest: isBusy ? lastRequest : null,
     purchaseProduct: (productId) =>
       runRequest('purchase', async () => PURCHASE_MESSAGES[await entitlementMonitor.purchaseProduct(productId)]),
     restorePurchases: () =>
