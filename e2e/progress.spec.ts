@@ -12,7 +12,9 @@ async function captureSummary(app) {
   await expect(app.page.getByRole('dialog')).not.toContainText(/weight|kcal|\d\s?(kg|lb)/i);
   const download = await shareFile(app, 'Share picture');
   await app.closeSheet();
-  return readFileSync(await download.path());
+  const imagePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(imagePath);
+  return readFileSync(imagePath);
 }
 
 async function deleteAllData(app) {

@@ -81,6 +81,7 @@ export const backupArbitrary = runs.chain((generatedRuns) =>
       level: fc.constantFrom(...LEVELS),
       cautionAreas: fc.subarray([...CAUTION_AREAS]),
       hiddenMovementIds: fc.array(id),
+      levelChangedAt: timestamp,
       seed: fc.nat(2 ** 32 - 1),
       createdAt: timestamp,
     }),

@@ -86,6 +86,9 @@ export async function tourSettings(app, visitScreen) {
   await app.pressButton(/^Appearance/);
   await visitScreen('settings-appearance');
   await app.closeSheet();
+  await app.pressButton(/^Units/);
+  await visitScreen('settings-units');
+  await app.closeSheet();
   await app.pressButton('Delete all data');
   await visitScreen('settings-delete');
   await app.closeSheet();

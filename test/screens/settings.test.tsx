@@ -63,6 +63,14 @@ test('stores the appearance', async () => {
   expect(readSettings(keyValueStore).appearance).toBe('light');
 });
 
+test('stores the unit', async () => {
+  const { keyValueStore } = await openSettings();
+  await pressControl(/Units/);
+  fireEvent(screen.getByLabelText('Show weight in'), 'valueChange', 1, 1);
+  await advanceTime(0);
+  expect(readSettings(keyValueStore).units).toBe('lb');
+});
+
 test('stores a sound default', async () => {
   const { keyValueStore } = await openSettings();
   fireEvent(screen.getByRole('switch', { name: 'Cues' }), 'valueChange', false);
@@ -114,6 +122,12 @@ describe('restoring a backup', () => {
     await pressControl('Replace my data');
     expect((await getLogTotals(database)).sessionCount).toBe(0);
     expect(screen).toHavePathname('/');
+  });
+
+  test('says how to turn on reminders that this device has not allowed', async () => {
+    await pickFileInSettings(BACKUP_TEXT);
+    await pressControl('Replace my data');
+    expect(screen.getByText(/To get your reminders on this device/)).toBeOnTheScreen();
   });
 
   test('the welcome screen restores without onboarding', async () => {

@@ -6,10 +6,12 @@ import { useHasProfile } from '@/hooks/useAppData';
 import { useBusyAction } from '@/hooks/useBusyAction';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { pickBackup } from '@/usecases/backup/pickBackup';
-import { restoreBackup } from '@/usecases/backup/restoreBackup';
+import { hasBlockedReminders, restoreBackup } from '@/usecases/backup/restoreBackup';
 
 import { BackupPreview } from './BackupPreview';
 import { describeBackupFailure } from './describeBackupFailure';
+
+const BLOCKED_REMINDERS_HINT = 'To get your reminders on this device, turn them on in Settings.';
 
 interface RestoreBackupButtonProps {
   variant: 'secondary' | 'link';
@@ -29,9 +31,10 @@ export function RestoreBackupButton({ variant, onRestored }: RestoreBackupButton
 
   function confirmRestore(backup: Backup) {
     runAction(async (dependencies) => {
+      const remindersBlocked = await hasBlockedReminders(dependencies, backup);
       await restoreBackup(dependencies, backup);
       setResult(null);
-      showNotice('Your backup is restored. Welcome back.');
+      showNotice(`Your backup is restored. ${remindersBlocked ? BLOCKED_REMINDERS_HINT : 'Welcome back.'}`);
       onRestored?.();
     }, 'The backup couldn’t be restored. Check that your device has free space.');
   }

@@ -1,7 +1,7 @@
 import { type BackupFailure, type BackupSection, MAX_BACKUP_MEGABYTES } from '@/engines/backup';
 import { formatNumber } from '@/utils/format';
 
-const FILE_NAME_HINT = 'Look for a file whose name starts with “sorrel-backup”.';
+const FILE_NAME_HINT = 'Look for a file whose name starts with “sorrel-backup.”';
 
 const SECTION_NAMES: Record<BackupSection, string> = {
   exportedAt: 'date',

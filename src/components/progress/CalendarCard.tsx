@@ -9,7 +9,7 @@ import { loadMonthActivity } from '@/usecases/progress/loadHistory';
 import type { DateRange } from '@/usecases/progress/loadProgressOverview';
 import { formatCount, formatDate } from '@/utils/format';
 
-import { formatMinutes } from './formatProgress';
+import { formatActivity } from './formatProgress';
 import { HistoryRow } from './HistoryRow';
 import { MonthGrid } from './MonthGrid';
 import { PeriodPager } from './PeriodPager';
@@ -37,7 +37,7 @@ export function CalendarCard({ firstDate, lastDate }: DateRange) {
         <Card>
           <PeriodPager
             title={formatDate(monthStart, 'monthYear')}
-            subtitle={`${formatCount(entries.length, 'session')} · ${formatMinutes(activeMinutes)} min`}
+            subtitle={formatActivity(entries.length, activeMinutes)}
             periodName="month"
             hasPrevious={requestedMonthStart > firstDate}
             hasNext={requestedMonthStart < getMonthStart(lastDate)}

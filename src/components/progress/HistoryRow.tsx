@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 
+import { MediaFrame } from '@/components/movements/MediaFrame';
 import { MovementStill } from '@/components/movements/MovementStill';
 import { STEP_STILL_WIDTH } from '@/components/steps/StepRow';
 import { ListRow } from '@/components/ui';
 import type { HistoryEntry } from '@/db/repositories/historyRepository';
 import { useToday } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
-import { MEDIA_ASPECT_RATIO } from '@/theme';
 import { loadRunCoverMovementId } from '@/usecases/progress/loadHistory';
 
 import { formatMinutes, formatRelativeDate } from './formatProgress';
@@ -28,9 +27,6 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 /** Loads its own run, so that a long list reads the steps of its mounted rows alone. */
 function RunCover({ runId }: { runId: string }) {
   const query = useQuery(useCallback((dependencies) => loadRunCoverMovementId(dependencies, runId), [runId]));
-  return (
-    <View style={{ width: STEP_STILL_WIDTH, aspectRatio: MEDIA_ASPECT_RATIO }}>
-      {query.status === 'ready' && <MovementStill movementId={query.data} width={STEP_STILL_WIDTH} />}
-    </View>
-  );
+  if (query.status !== 'ready') return <MediaFrame style={{ width: STEP_STILL_WIDTH }}>{null}</MediaFrame>;
+  return <MovementStill movementId={query.data} width={STEP_STILL_WIDTH} />;
 }

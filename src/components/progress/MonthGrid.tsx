@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import { listMonthWeeks } from '@/engines/progress';
 import { useToday } from '@/hooks/useAppData';
-import { type ColorName, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 import type { LocalDate } from '@/types/common';
 import { formatDate, formatDayOfMonth, formatWeekday } from '@/utils/format';
 import { ISO_WEEKDAYS } from '@/utils/localDate';
@@ -26,7 +26,7 @@ interface MonthGridProps {
 
 export function MonthGrid({ monthStart, selectedDate, getDayState, onSelect }: MonthGridProps) {
   return (
-    <Column gap="none">
+    <Column gap="none" style={styles.grid}>
       <Row aria-hidden gap="none" style={styles.weekdays}>
         {ISO_WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="caption" color="textSecondary" align="center" style={styles.column}>
@@ -100,6 +100,8 @@ function DayCell({ date, selected, selectable, highlightLabel, onSelect }: DayCe
 }
 
 const styles = StyleSheet.create({
+  // Extends into the parent's padding, which widens each day's touch target.
+  grid: { marginHorizontal: -SPACING.sm },
   weekdays: { paddingVertical: 6 },
   column: { flex: 1 },
   cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

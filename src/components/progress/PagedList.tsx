@@ -5,6 +5,8 @@ import { Card, QueryView } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { SPACING } from '@/theme';
 
+const MOUNTED_VIEWPORT_COUNT = 7;
+
 interface PagedListProps<Item> extends PagedQuery<Item> {
   header: ReactElement;
   emptyState: ReactElement;
@@ -19,6 +21,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <Card padding="none">{renderRow(item)}</Card>}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

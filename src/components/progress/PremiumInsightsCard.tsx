@@ -3,7 +3,7 @@ import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { SPACING } from '@/theme';
 
 const PREMIUM_FEATURES: { icon: IconName; description: string }[] = [
-  { icon: 'chart-bar', description: 'A chart of each week, with your mix of styles' },
+  { icon: 'chart-bar', description: 'Weekly charts and your mix of styles' },
   { icon: 'lightbulb-on-outline', description: 'Insights from your own sessions' },
   { icon: 'export-variant', description: 'A picture of your week to share' },
   { icon: 'chart-line', description: 'Your weight trend, if you log weight' },

@@ -3,16 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { STYLE_LABELS } from '@/catalog/labels';
 import { Column, Row, Text } from '@/components/ui';
 import type { WeekSummary } from '@/engines/progress';
-import { type ColorName, RADII, SPACING, useTheme } from '@/theme';
+import { type ColorName, RADII, useTheme } from '@/theme';
+import type { Style } from '@/types/movement';
 
 import { formatMinutes } from './formatProgress';
 
-/** By rank. Adjacent entries differ in lightness in both themes, and the legend repeats their order. */
-const SEGMENT_COLORS: ColorName[] = ['primary', 'decorRose', 'positive', 'outline', 'accent', 'decorSage'];
+const STYLE_COLORS: Record<Style, ColorName> = {
+  pilates: 'primary',
+  yoga: 'decorSage',
+  mobility: 'decorRose',
+  strength: 'positive',
+  balance: 'outline',
+  reformer_inspired: 'danger',
+};
 
+/** The legend states every value in the bar's order, so no meaning depends on color. */
 export function StyleMix({ styleMix }: Pick<WeekSummary, 'styleMix'>) {
   const { colors } = useTheme();
-  const segments = styleMix.map((share, index) => ({ ...share, backgroundColor: colors[SEGMENT_COLORS[index]] }));
+  const segments = styleMix.map((share) => ({ ...share, backgroundColor: colors[STYLE_COLORS[share.style]] }));
 
   return (
     <Column>
@@ -27,13 +35,11 @@ export function StyleMix({ styleMix }: Pick<WeekSummary, 'styleMix'>) {
       </View>
       <View style={styles.legend}>
         {segments.map(({ style, activeMinutes, backgroundColor }) => (
-          <Row key={style} style={styles.legendItem}>
+          <Row key={style} accessible style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor }]} />
-            <Text variant="small">
-              {STYLE_LABELS[style]}{' '}
-              <Text variant="small" color="textSecondary">
-                {formatMinutes(activeMinutes)} min
-              </Text>
+            <Text variant="caption">{STYLE_LABELS[style]}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatMinutes(activeMinutes)} min
             </Text>
           </Row>
         ))}
@@ -45,7 +51,7 @@ export function StyleMix({ styleMix }: Pick<WeekSummary, 'styleMix'>) {
 const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 3 },
   segment: { minWidth: 4, borderRadius: RADII.round },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: SPACING.xs },
-  legendItem: { gap: 6, maxWidth: '100%' },
-  swatch: { width: 10, height: 10, borderRadius: RADII.round },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 6 },
+  legendItem: { gap: 5, maxWidth: '100%' },
+  swatch: { width: 8, height: 8, borderRadius: RADII.round },
 });

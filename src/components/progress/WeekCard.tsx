@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, QueryView, Text } from '@/components/ui';
+import { Button, Card, QueryView } from '@/components/ui';
 import { useToday } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import type { LocalDate } from '@/types/common';
@@ -10,12 +10,15 @@ import { loadWeekReport, type WeekReport } from '@/usecases/progress/loadWeekRep
 import { formatNumber } from '@/utils/format';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekIndex, getWeekStart } from '@/utils/localDate';
 
-import { describeInsight } from './describeInsight';
-import { formatMinutes, formatWeekRange } from './formatProgress';
+import { formatActivity, formatWeekRange } from './formatProgress';
+import { InsightList } from './InsightList';
 import { PeriodPager } from './PeriodPager';
 import { ShareSummarySheet } from './ShareSummarySheet';
 import { StyleMix } from './StyleMix';
 import { WeekChart } from './WeekChart';
+
+const BAR_HEIGHT = 84;
+const EMPTY_WEEK_BAR_HEIGHT = 10;
 
 export function WeekCard({ firstDate, lastDate }: DateRange) {
   const today = useToday();
@@ -31,19 +34,19 @@ export function WeekCard({ firstDate, lastDate }: DateRange) {
       <Card style={styles.card}>
         <PeriodPager
           title={getWeekTitle(summary.weekStart, today)}
-          subtitle={formatWeekRange(summary.weekStart)}
+          overline={formatWeekRange(summary.weekStart)}
+          subtitle={formatActivity(summary.sessionCount, summary.activeMinutes)}
           periodName="week"
           hasPrevious={weekStart > firstDate}
           hasNext={weekStart < getWeekStart(lastDate)}
           onShift={(offset) => setWeekOffset(weekOffset + offset)}
         />
-        <WeekChart days={summary.days} highlightedDate={today} />
-        <Text variant="small">
-          {summary.sessionCount > 0 && (
-            <Text variant="smallStrong">{formatMinutes(summary.activeMinutes)} min in all. </Text>
-          )}
-          {insights.map(describeInsight).join(' ')}
-        </Text>
+        <WeekChart
+          days={summary.days}
+          highlightedDate={today}
+          maxBarHeight={summary.sessionCount > 0 ? BAR_HEIGHT : EMPTY_WEEK_BAR_HEIGHT}
+        />
+        <InsightList insights={insights} />
         {summary.styleMix.length > 0 && <StyleMix styleMix={summary.styleMix} />}
         {summary.sessionCount > 0 && (
           <Button

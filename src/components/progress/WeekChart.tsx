@@ -18,11 +18,11 @@ const MIN_SCALE_MINUTES = 20;
 interface WeekChartProps {
   days: DayActivity[];
   highlightedDate?: LocalDate;
-  maxBarHeight?: number;
+  maxBarHeight: number;
   maxFontScale?: number;
 }
 
-export function WeekChart({ days, highlightedDate, maxBarHeight = 92, maxFontScale = 1.4 }: WeekChartProps) {
+export function WeekChart({ days, highlightedDate, maxBarHeight, maxFontScale = 1.4 }: WeekChartProps) {
   const { colors } = useTheme();
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.activeMinutes));
 

@@ -7,6 +7,8 @@ import { sumActiveMinutes, type WeekSummary } from './weekSummary';
 
 /** Two weeks that differ by fewer active minutes count as equal. */
 const MIN_NOTABLE_DIFFERENCE_MINUTES = 3;
+/** A style with less time is an incidental step, and is not announced as new. */
+const MIN_ADDED_STYLE_MINUTES = 3;
 const MAX_INSIGHT_COUNT = 3;
 const LEADING_FOCUS_COUNT = 2;
 
@@ -67,7 +69,9 @@ function findPlanInsight({ week, schedules }: InsightInput): Insight | null {
 function findStyleInsight({ week, previousWeek }: InsightInput): Insight | null {
   if (previousWeek.sessionCount === 0) return null;
   const previousStyles = previousWeek.styleMix.map(({ style }) => style);
-  const addedShare = week.styleMix.find(({ style }) => !previousStyles.includes(style));
+  const addedShare = week.styleMix.find(
+    ({ style, activeMinutes }) => activeMinutes >= MIN_ADDED_STYLE_MINUTES && !previousStyles.includes(style),
+  );
   return addedShare ? { kind: 'style_added', style: addedShare.style } : null;
 }
 

@@ -33,7 +33,7 @@ export const MILESTONE_LABELS: Record<MilestoneKind, string> = {
   sessions_25: '25 sessions',
   sessions_100: '100 sessions',
   streak_7: '7-day streak',
-  minutes_300: '300 active minutes',
+  minutes_300: '300 minutes',
 };
 
 export function listReachedMilestones(totals: ProgressTotals): MilestoneKind[] {

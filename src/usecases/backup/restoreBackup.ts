@@ -16,3 +16,9 @@ export async function restoreBackup(dependencies: Dependencies, backup: Backup):
     dependencies.refreshDerivedData();
   }
 }
+
+/** True when `backup` has an enabled reminder, and this device has not allowed notifications. It never rejects. */
+export async function hasBlockedReminders({ reminderScheduler }: Dependencies, backup: Backup): Promise<boolean> {
+  if (!backup.reminders.some((reminder) => reminder.enabled)) return false;
+  return (await reminderScheduler.getPermission().catch(() => null)) !== 'granted';
+}

@@ -4,7 +4,10 @@ import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitleme
 import type { Dependencies } from '../Dependencies';
 import { clearWidgetsAndWatch } from '../snapshot/publishSnapshot';
 
-/** Each step removes a copy of the user's data from outside the tables. */
+/**
+ * Each step removes a copy of the user's data from outside the tables. clearWidgetsAndWatch writes to the key-value
+ * store, so it follows clearKeyValueStore.
+ */
 const CLEANUP_STEPS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
   ({ databaseQueue }) => databaseQueue.read(purgeDeletedRows),
   clearKeyValueStore,
@@ -19,11 +22,11 @@ const CLEANUP_STEPS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
  */
 export async function deleteAllData(dependencies: Dependencies): Promise<void> {
   await dependencies.databaseQueue.write((database) => clearTables(database));
-  const results = await Promise.allSettled(CLEANUP_STEPS.map((runStep) => runStep(dependencies)));
-  dependencies.refreshDerivedData();
 
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  const errors: unknown[] = [];
+  for (const runStep of CLEANUP_STEPS) await runStep(dependencies).catch((error) => errors.push(error));
+  dependencies.refreshDerivedData();
+  if (errors.length > 0) throw errors[0];
 }
 
 async function clearKeyValueStore({ keyValueStore }: Dependencies): Promise<void> {

@@ -79,3 +79,8 @@ test('names a style that the previous week did not have', () => {
   const sessions = [createSession(-7), createSession(0), createSession(1, 5, 'yoga', 'hips')];
   expect(getInsights(sessions, 1)).toContainEqual({ kind: 'style_added', style: 'yoga' });
 });
+
+test('does not announce a style with one minute', () => {
+  const sessions = [createSession(-7), createSession(0), createSession(1, 1, 'yoga', 'hips')];
+  expect(getInsights(sessions, 1).map(({ kind }) => kind)).not.toContain('style_added');
+});

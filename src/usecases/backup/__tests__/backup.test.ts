@@ -10,6 +10,7 @@ import { BACKUP } from '../../../../test/backupFixture';
 import { dumpTables } from '../../../../test/dumpTables';
 import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
 import { deleteAllData } from '../../data/deleteAllData';
+import { syncReminders } from '../../reminders/syncReminders';
 import { startRun } from '../../runs/startRun';
 import { recordWeight } from '../../weight/recordWeight';
 import { exportBackup } from '../exportBackup';
@@ -107,6 +108,25 @@ test('an unfinished run resumes on the new device', async () => {
 
   expect(await findProfile(newDevice.database)).toEqual(await findProfile(oldDevice.database));
   expect(await startRun(newDevice, { kind: 'daily' })).toMatchObject({ runId });
+});
+
+test('restored reminders are scheduled, and replaced ones are canceled', async () => {
+  const dependencies = await createTestDependencies();
+  dependencies.reminderScheduler.setSwitches({ permission: 'granted' });
+  await restoreBackup(dependencies, BACKUP);
+  await syncReminders(dependencies);
+  expect(await dependencies.reminderScheduler.listPendingIds()).not.toEqual([]);
+
+  await restoreBackup(dependencies, { ...BACKUP, reminders: [] });
+  await syncReminders(dependencies);
+  expect(await dependencies.reminderScheduler.listPendingIds()).toEqual([]);
+});
+
+test('restored reminders request no permission', async () => {
+  const dependencies = await createTestDependencies();
+  await restoreBackup(dependencies, BACKUP);
+  await syncReminders(dependencies);
+  expect(await dependencies.reminderScheduler.getPermission()).toBe('undetermined');
 });
 
 test('a corrupt run does not make the exported file invalid', async () => {

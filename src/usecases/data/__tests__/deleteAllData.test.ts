@@ -12,6 +12,7 @@ import { openTestDatabase } from '../../../../test/openTestDatabase';
 import { createTestDependencies } from '../../../../test/testDependencies';
 import { exportBackup } from '../../backup/exportBackup';
 import { restoreBackup } from '../../backup/restoreBackup';
+import { syncReminders } from '../../reminders/syncReminders';
 import { recordWeight } from '../../weight/recordWeight';
 import { deleteAllData } from '../deleteAllData';
 
@@ -34,6 +35,14 @@ test('resets the settings and keeps the entitlement cache', async () => {
   await deleteAllData(dependencies);
   expect(readSettings(dependencies.keyValueStore).appearance).toBe('system');
   expect(readEntitlementCache(dependencies.keyValueStore)).toEqual(entitlementCache);
+});
+
+test('cancels the reminders', async () => {
+  dependencies.reminderScheduler.setSwitches({ permission: 'granted' });
+  await syncReminders(dependencies);
+  expect(await dependencies.reminderScheduler.listPendingIds()).not.toEqual([]);
+  await deleteAllData(dependencies);
+  expect(await dependencies.reminderScheduler.listPendingIds()).toEqual([]);
 });
 
 test('deletes the temporary exports', async () => {
