@@ -1,6 +1,7 @@
 import { useBilling } from '@/hooks/useBilling';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { useVerificationNotice } from '@/hooks/useVerificationNotice';
+import { SPACING } from '@/theme';
 
 import { Button, IconButton, Row, Text } from '../ui';
 
@@ -11,7 +12,7 @@ export function VerificationNotice() {
   if (!isVisible) return null;
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={{ marginVertical: -SPACING.sm }}>
       <Row fill wrap justify="space-between" style={{ rowGap: 0 }}>
         <Text variant="caption" color="textSecondary">
           Couldn’t verify purchase; try Restore

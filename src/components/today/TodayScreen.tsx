@@ -47,11 +47,11 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
         />
         <WeekStrip week={overview.week} today={overview.today} onSelectDate={setSelectedDate} />
         <CoachGreeting overview={overview} onAskCoach={openCoach} />
+        <VerificationNotice />
         {overview.unfinishedRun && <ResumeBanner run={overview.unfinishedRun} />}
         <LevelUpOffer />
         <DayCard overview={overview} onAskCoach={openCoach} />
         <QuotaAndStreak overview={overview} />
-        <VerificationNotice />
         <ActiveProgramCards />
         <SavedSessionsLink />
       </Column>
