@@ -13,6 +13,7 @@ export interface Tile {
 
 const WEBP_QUALITY = 92;
 const TILE_GAP = 4;
+const LABEL_HEIGHT = 26;
 const LABEL_FONT_PATH = 'node_modules/@expo-google-fonts/plus-jakarta-sans/600SemiBold/PlusJakartaSans_600SemiBold.ttf';
 
 export function convertToCanvas({ width, height, pixels }: RgbaImage): Canvas {
@@ -26,11 +27,8 @@ export function composeGrid(tiles: Tile[], maxColumnCount: number): Canvas {
   GlobalFonts.registerFromPath(LABEL_FONT_PATH, 'Label');
   const columnCount = Math.min(maxColumnCount, tiles.length);
   const columnWidth = tiles[0].image.width + TILE_GAP;
-  const rowHeight = tiles[0].image.height + TILE_GAP;
-  const canvas = createCanvas(
-    columnCount * columnWidth - TILE_GAP,
-    Math.ceil(tiles.length / columnCount) * rowHeight - TILE_GAP,
-  );
+  const rowHeight = tiles[0].image.height + LABEL_HEIGHT;
+  const canvas = createCanvas(columnCount * columnWidth - TILE_GAP, Math.ceil(tiles.length / columnCount) * rowHeight);
   const context = canvas.getContext('2d');
   context.fillStyle = '#FDFCFA';
   context.fillRect(0, 0, canvas.width, canvas.height);
@@ -39,8 +37,8 @@ export function composeGrid(tiles: Tile[], maxColumnCount: number): Canvas {
   tiles.forEach(({ image, label }, index) => {
     const x = (index % columnCount) * columnWidth;
     const y = Math.floor(index / columnCount) * rowHeight;
-    context.drawImage(convertToCanvas(image), x, y);
-    context.fillText(label, x + 6, y + 18);
+    context.drawImage(convertToCanvas(image), x, y + LABEL_HEIGHT);
+    context.fillText(label, x + TILE_GAP, y + LABEL_HEIGHT - 5);
   });
   return canvas;
 }
