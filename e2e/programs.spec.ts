@@ -5,14 +5,14 @@ test('acceptance 7: a program paused on day 3 continues at day 3 after a relaunc
   await app.launchOnboarded();
   await openStarterProgram(app);
   await completeProgramDays(app, [1, 2]);
-  await app.pressButton('Pause');
+  await app.pressButton('Pause program');
   await expect(app.getText('Day 3 of 7 · Paused')).toBeVisible();
 
   await app.restart({ time: '2027-01-11T09:00' });
   await app.openTab('Programs');
   await app.pressButton('Continue');
 
-  await expect(app.getButton('Pause')).toBeVisible();
+  await expect(app.getButton('Pause program')).toBeVisible();
   await expect(app.getText('Day 3 of 7')).toBeVisible();
   await app.pressButton('Start day 3');
   await app.playToSummary();

@@ -18,7 +18,7 @@ export async function tourProgramProgress(app, visitScreen) {
   await visitScreen('today-program');
 
   await app.pressButton(/^First steps on the mat/);
-  await app.pressButton('Pause');
+  await app.pressButton('Pause program');
   await expect(app.getButton('Continue')).toBeVisible();
   await visitScreen('program-paused');
   await app.pressButton('Restart');

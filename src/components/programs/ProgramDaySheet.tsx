@@ -51,9 +51,7 @@ export function ProgramDaySheet({ detail, day, onStart, onClose }: ProgramDayShe
           </Text>
         )}
         {detail.state === 'not_started' && isAboveLevel(detail.program, profile.level) && (
-          <Text variant="smallStrong" color="accent">
-            {describeLevelGap(detail.program, profile.level)}
-          </Text>
+          <Text variant="small">{describeLevelGap(detail.program, profile.level)}</Text>
         )}
         {changes.length > 0 && (
           <Text variant="small" color="textSecondary">

@@ -65,6 +65,7 @@ function ProgramDetailContent({ detail }: { detail: ProgramDetail }) {
             {state === 'active' && (
               <Button
                 label="Pause"
+                aria-label="Pause program"
                 icon="pause"
                 variant="secondary"
                 compact

@@ -1,19 +1,24 @@
+import type { Feedback } from '@/types/log';
 import type { Goal } from '@/types/movement';
 import type { Step } from '@/types/plan';
-import { findMaxBy } from '@/utils/findMaxBy';
 import { pickWeighted, type Random } from '@/utils/seededRandom';
 
-import { calculateIntensityOffset } from './feedback';
 import { listCompletedSessions, listMissingStyles } from './history';
 import { FOCUS_NOUNS, GOAL_NOUNS, STYLE_NOUNS } from './phrases';
 import { getLeadingFocus, listSessionStyles } from './sessionSummary';
 import { calculateMainShare } from './teachingRules';
 import type { PlanRequest } from './types';
 
-/** The shares from which a reason may say that a style was added, a goal is served, or the session is a change. */
-const MIN_ADDED_STYLE_SHARE = 0.15;
-const MIN_GOAL_SHARE = 0.55;
+/** The shares from which a reason may say that something was added, a goal leads, or the session is a change. */
+const MIN_ADDED_SHARE = 0.15;
+const MIN_GOAL_SHARE = 0.5;
 const MIN_NEW_STEP_SHARE = 0.75;
+
+const FEEDBACK_REASONS: Record<Feedback, string[]> = {
+  too_hard: ['You said last time felt too hard, so I’ve eased off.'],
+  just_right: [],
+  too_easy: ['You said last time felt too easy, so I’ve turned it up a little.'],
+};
 
 const GOAL_REASONS: Record<Goal, string> = {
   flexibility: 'You asked for flexibility, so there’s plenty of time to lengthen.',
@@ -26,17 +31,15 @@ const GOAL_REASONS: Record<Goal, string> = {
 /** Returns alternative wordings of one fact, or none when the fact does not hold. */
 type ReasonSource = (steps: readonly Step[], request: PlanRequest) => string[];
 
-const listFeedbackReasons: ReasonSource = (_steps, { recentFeedback = [] }) => {
-  const offset = calculateIntensityOffset(recentFeedback);
-  const [newestAnswer] = recentFeedback;
-  if (newestAnswer === 'too_hard' && offset < 0) return ['You told me a session felt too hard, so I’ve eased off.'];
-  if (newestAnswer === 'too_easy' && offset > 0) return ['You told me a session felt too easy, so I’ve turned it up.'];
-  return [];
+const listFeedbackReasons: ReasonSource = (_steps, request) => {
+  const feedback = listCompletedSessions(request).at(0)?.feedback;
+  // An answer from before a change of level is not in recentFeedback, and has shifted nothing.
+  return feedback && feedback === request.recentFeedback?.[0] ? FEEDBACK_REASONS[feedback] : [];
 };
 
 const listMissingStyleReasons: ReasonSource = (steps, request) =>
   listMissingStyles(listCompletedSessions(request), request)
-    .filter((style) => calculateMainShare(steps, (movement) => movement.style === style) >= MIN_ADDED_STYLE_SHARE)
+    .filter((style) => calculateMainShare(steps, (movement) => movement.style === style) >= MIN_ADDED_SHARE)
     .map((style) => `Your past week had no ${STYLE_NOUNS[style]}, so I’ve added some.`);
 
 const listLikedStyleReasons: ReasonSource = (steps, { profile }) => {
@@ -50,9 +53,12 @@ const listLikedStyleReasons: ReasonSource = (steps, { profile }) => {
 
 const listGoalReasons: ReasonSource = (steps, { profile }) => {
   const getShare = (goal: Goal) => calculateMainShare(steps, (movement) => movement.goals.includes(goal));
-  const goal = findMaxBy(profile.goals, getShare);
-  if (!goal || getShare(goal) < MIN_GOAL_SHARE) return [];
-  return [GOAL_REASONS[goal], `The heart of this one is the ${GOAL_NOUNS[goal]} you’re working toward.`];
+  const [goal, secondGoal] = [...profile.goals].sort((first, second) => getShare(second) - getShare(first));
+  if (getShare(goal) >= MIN_GOAL_SHARE) {
+    return [GOAL_REASONS[goal], `The heart of this one is the ${GOAL_NOUNS[goal]} you’re working toward.`];
+  }
+  if (!secondGoal || getShare(secondGoal) < MIN_ADDED_SHARE) return [];
+  return [`You asked for ${GOAL_NOUNS[goal]} and ${GOAL_NOUNS[secondGoal]}, so I’ve blended the two.`];
 };
 
 const listVarietyReasons: ReasonSource = (steps, request) => {

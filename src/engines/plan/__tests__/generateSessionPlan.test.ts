@@ -134,6 +134,14 @@ describe('title and reason', () => {
     expect(listReasons({ recentSessions })).not.toContain('past week');
   });
 
+  test.each([
+    ['too_hard', true],
+    [null, false],
+  ])('with the answer %s to the last session, a mention of "too hard" is %s', (feedback, expected) => {
+    const recentSessions = [{ ...createSessionWithout('yoga'), feedback }];
+    expect(listReasons({ recentSessions, recentFeedback: ['too_hard'] }).includes('too hard')).toBe(expected);
+  });
+
   test('a session that is only planned supports no claim', () => {
     expect(listReasons({ plannedSessions: [createSessionWithout('yoga')] })).not.toMatch(/past week|last time|fresh/);
   });
