@@ -34,6 +34,6 @@ export async function tourSubscriber(app, visitScreen) {
   await visitScreen('paywall-subscriber');
 
   await app.restart({ time: '2028-02-07T09:00' });
-  await app.getButton('Restore').scrollIntoViewIfNeeded();
+  await expect(app.getButton('Restore')).toBeVisible();
   await visitScreen('today-unverified-purchase');
 }

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { RADII, SPACING } from '@/theme';
+import { MAX_CONTENT_WIDTHS, MEDIA_ASPECT_RATIO, RADII, SPACING } from '@/theme';
 
 import { MovementStill } from '../movements/MovementStill';
 import { Column, Row, Screen, TopBar } from '../ui';
 
-const HERO_MOVEMENT_ID = 'glute-bridge';
+/** A low pose, which stays whole when a short screen crops the still. */
+const HERO_MOVEMENT_ID = 'bird-dog';
 /** The least height, at the normal text size, that leaves the plans visible above pinned actions. */
 const MIN_PINNED_LAYOUT_HEIGHT = 740;
 
@@ -17,7 +18,7 @@ interface PaywallLayoutProps {
 }
 
 export function PaywallLayout({ children, actions }: PaywallLayoutProps) {
-  const { height, isLandscape, isWide } = useWindowLayout();
+  const { width, height, isLandscape, isWide } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   const closeBar = <TopBar kind="close" />;
 
@@ -46,12 +47,15 @@ export function PaywallLayout({ children, actions }: PaywallLayoutProps) {
     );
   }
 
+  // The still takes the height that the text leaves, up to that of its own aspect ratio.
+  const maxHeroHeight = (Math.min(width, MAX_CONTENT_WIDTHS.text) - 2 * SPACING.md) / MEDIA_ASPECT_RATIO;
+
   return (
     <Screen footer={actions}>
       <Column style={styles.pinnedContent}>
-        <View style={styles.flexibleHero}>
+        <View style={[styles.flexibleHero, { maxHeight: maxHeroHeight }]}>
           <MovementStill movementId={HERO_MOVEMENT_ID} style={[styles.still, styles.croppedStill]} />
-          {closeBar}
+          <View style={styles.closeBar}>{closeBar}</View>
         </View>
         {children}
       </Column>
@@ -63,7 +67,8 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
   still: { borderRadius: RADII.lg },
   // The negative margins take back part of the Screen's padding, so that all three plans fit on a phone.
-  pinnedContent: { flexGrow: 1, gap: 14, marginTop: -SPACING.sm, marginBottom: -SPACING.md },
-  flexibleHero: { flexGrow: 1, minHeight: 140, padding: SPACING.sm },
-  croppedStill: { position: 'absolute', inset: 0, width: 'auto', aspectRatio: 'auto' },
+  pinnedContent: { flexGrow: 1, justifyContent: 'space-between', gap: 14, marginTop: -SPACING.sm, marginBottom: -14 },
+  flexibleHero: { flexGrow: 1, minHeight: 140 },
+  closeBar: { padding: SPACING.sm },
+  croppedStill: { position: 'absolute', height: '100%' },
 });

@@ -40,7 +40,7 @@ export function PlanOption({ offer: { name, badge, price }, selected, disabled, 
             </View>
           )}
         </Row>
-        <Text variant="smallStrong">{price}</Text>
+        <Text variant="bodyStrong">{price}</Text>
       </Row>
     </Touchable>
   );
