@@ -62,7 +62,14 @@ export function suggestSession(context: CoachContext, options: SuggestionOptions
   const { filters, variation, previous } = options;
   const { date, profile, plannedSessions = [] } = context.planRequest;
   const declinedSessions = previous
-    ? [{ date, styles: [], movementIds: previous.draft.steps.map((step) => step.movementId) }]
+    ? [
+        {
+          date,
+          title: previous.draft.title,
+          styles: [],
+          movementIds: previous.draft.steps.map((step) => step.movementId),
+        },
+      ]
     : [];
   const request = { ...context.planRequest, plannedSessions: [...plannedSessions, ...declinedSessions] };
 

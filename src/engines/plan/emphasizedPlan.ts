@@ -1,12 +1,12 @@
 import type { FocusArea, Goal, Movement, Style } from '@/types/movement';
 import type { PlanDraft, SessionIntensity, Step } from '@/types/plan';
-import { createRandom, pickItem } from '@/utils/seededRandom';
+import { createRandom } from '@/utils/seededRandom';
 
 import { composeSession } from './composition';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
 import { getSessionIntensity, listKeyFocusAreas } from './sessionSummary';
 import { calculateMainShare, TEACHING_RULES } from './teachingRules';
-import { listFittingTitles, listSubjectTitles } from './titles';
+import { listFittingTitles, listSubjectTitles, pickFreshTitle } from './titles';
 import type { PlanRequest } from './types';
 
 /** The share of the main time that an emphasized style, goal or focus area must get. */
@@ -90,5 +90,5 @@ export function generateEmphasizedPlan(
   if (!steps || !meetsEmphasis(steps)) return null;
   const subjectTitles = listSubjectTitles(steps, emphasis);
   const titles = subjectTitles.length > 0 ? subjectTitles : listFittingTitles(steps, request.profile.goals);
-  return { steps, estMinutes: emphasis.minutes, title: pickItem(titles, random) };
+  return { steps, estMinutes: emphasis.minutes, title: pickFreshTitle(titles, request, random) };
 }

@@ -1,10 +1,9 @@
 import type { PlanDraft } from '@/types/plan';
-import { pickItem } from '@/utils/seededRandom';
 
 import { composeSession } from './composition';
 import { chooseReason } from './reasons';
 import { createSessionSpec } from './sessionSpec';
-import { listFittingTitles } from './titles';
+import { listFittingTitles, pickFreshTitle } from './titles';
 import type { PlanRequest } from './types';
 
 /** Returns the standard plan for a request, or null when the pool cannot fill the three phases. It is deterministic. */
@@ -15,7 +14,7 @@ export function generateSessionPlan(request: PlanRequest): PlanDraft | null {
   return {
     steps,
     estMinutes: request.profile.minutesPerDay,
-    title: pickItem(listFittingTitles(steps, request.profile.goals), spec.random),
+    title: pickFreshTitle(listFittingTitles(steps, request.profile.goals), request, spec.random),
     reason: chooseReason(steps, request, spec.random),
   };
 }

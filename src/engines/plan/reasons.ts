@@ -55,7 +55,7 @@ const listGoalReasons: ReasonSource = (steps, { profile }) => {
   const getShare = (goal: Goal) => calculateMainShare(steps, (movement) => movement.goals.includes(goal));
   const [goal, secondGoal] = [...profile.goals].sort((first, second) => getShare(second) - getShare(first));
   if (getShare(goal) >= MIN_GOAL_SHARE) {
-    return [GOAL_REASONS[goal], `The heart of this one is the ${GOAL_NOUNS[goal]} you’re working toward.`];
+    return [GOAL_REASONS[goal], `I’ve built this one around your ${GOAL_NOUNS[goal]} goal.`];
   }
   if (!secondGoal || getShare(secondGoal) < MIN_ADDED_SHARE) return [];
   return [`You asked for ${GOAL_NOUNS[goal]} and ${GOAL_NOUNS[secondGoal]}, so I’ve blended the two.`];
@@ -66,10 +66,10 @@ const listVarietyReasons: ReasonSource = (steps, request) => {
   if (!lastSession) return [];
   const newSteps = steps.filter((step) => !lastSession.movementIds.includes(step.movementId));
   if (newSteps.length < steps.length * MIN_NEW_STEP_SHARE) return [];
-  return [
-    `A change from last time, with extra attention to your ${FOCUS_NOUNS[getLeadingFocus(steps)]}.`,
-    `To keep things fresh, I’ve given ${STYLE_NOUNS[listSessionStyles(steps)[0]]} the lead in a new mix.`,
-  ];
+  const [style] = listSessionStyles(steps);
+  const focusReason = `A change from last time, with extra attention to your ${FOCUS_NOUNS[getLeadingFocus(steps)]}.`;
+  if (style === lastSession.styles[0]) return [focusReason];
+  return [focusReason, `To keep things fresh, ${STYLE_NOUNS[style]} takes the lead this time.`];
 };
 
 /** Reasons that respond to what the user did outweigh those that repeat the profile. */

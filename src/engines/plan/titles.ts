@@ -1,8 +1,11 @@
 import type { FocusArea, Goal, Style } from '@/types/movement';
 import type { Step } from '@/types/plan';
+import { pickItem, type Random } from '@/utils/seededRandom';
 
+import { listPrecedingSessions } from './history';
 import { getSessionIntensity, listMainSteps, rankByStepSec } from './sessionSummary';
 import { sumStepSec } from './timing';
+import type { PlanRequest } from './types';
 
 /** The share of the main time from which a title may name a primary focus, a second focus, a goal or a style. */
 const MIN_FOCUS_SHARE = 0.35;
@@ -57,8 +60,14 @@ const FOCUS_PHRASES: Partial<Record<FocusArea, Record<Tone, string>>> = {
 
 const GOAL_TITLES: Record<Goal, Record<Tone, string[]>> = {
   flexibility: { gentle: ['Long and loose', 'A slow stretch'], active: ['Stretch and strengthen', 'Reach further'] },
-  core_strength: { gentle: ['Gentle strength', 'Calm control'], active: ['Control and flow', 'Centered strength'] },
-  posture: { gentle: ['Tall and easy', 'Lift and lengthen'], active: ['Stand taller', 'Tall and strong'] },
+  core_strength: {
+    gentle: ['Gentle strength', 'Calm control'],
+    active: ['Control and flow', 'Centered strength', 'Strong from within'],
+  },
+  posture: {
+    gentle: ['Tall and easy', 'Lift and lengthen'],
+    active: ['Stand taller', 'Tall and strong', 'Lifted and long'],
+  },
   stress_relief: { gentle: ['Breathe and soften', 'A long exhale'], active: ['Move and let go', 'Clear your head'] },
   balance: { gentle: ['Find your footing', 'Quiet balance'], active: ['Poise and balance', 'Hold steady'] },
 };
@@ -116,4 +125,13 @@ export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]
     ...(firstPhrase && secondPhrase ? [`${firstPhrase[0].toUpperCase()}${firstPhrase.slice(1)}, ${secondPhrase}`] : []),
   ];
   return titles.length > 0 ? titles : FOCUS_TITLES.full_body[tone];
+}
+
+/** Picks one of `titles` that no recent session had, or else the one that was used longest ago. */
+export function pickFreshTitle(titles: string[], request: PlanRequest, random: Random): string {
+  const freshTitles = listPrecedingSessions(request).reduce(
+    (remaining, session) => (remaining.length > 1 ? remaining.filter((title) => title !== session.title) : remaining),
+    titles,
+  );
+  return pickItem(freshTitles, random);
 }

@@ -1,7 +1,6 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
 import type { PlanDraft, Step } from '@/types/plan';
-import { pickItem } from '@/utils/seededRandom';
 
 import { calculateEntriesSec, composeAroundMain, composeSession, findBestAttempt } from './composition';
 import { adjustDurations } from './durations';
@@ -9,7 +8,7 @@ import { canFillPhases } from './pool';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
 import { calculateMeanIntensity, getCoverMovementId, getLeadingFocus, listMainSteps } from './sessionSummary';
 import { listBrokenTeachingRules, TEACHING_RULES } from './teachingRules';
-import { listFittingTitles } from './titles';
+import { listFittingTitles, pickFreshTitle } from './titles';
 import type { PlanRequest } from './types';
 
 const LIGHTER_TIME_SHARE = 0.8;
@@ -59,7 +58,7 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   return {
     steps,
     estMinutes: Math.round(spec.targetSec / 60),
-    title: titles.includes(plan.title) ? plan.title : pickItem(titles, spec.random),
+    title: titles.includes(plan.title) ? plan.title : pickFreshTitle(titles, request, spec.random),
     reason:
       getMainIntensity(steps) < standardIntensity
         ? 'Gentler movements and a little less time. It all counts.'

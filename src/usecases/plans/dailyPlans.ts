@@ -85,6 +85,6 @@ function isCurrent({ generationInputs }: SessionPlan, profileKey: string, { enti
   return entitlement.checkPending || generationInputs.premiumActive === entitlement.premiumActive;
 }
 
-export function toPlannedSession({ date, steps }: SessionPlan): RecentSession {
-  return { date, styles: listSessionStyles(steps), movementIds: steps.map((step) => step.movementId) };
+export function toPlannedSession({ date, title, steps }: SessionPlan): RecentSession {
+  return { date, title, styles: listSessionStyles(steps), movementIds: steps.map((step) => step.movementId) };
 }

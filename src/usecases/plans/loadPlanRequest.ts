@@ -40,8 +40,9 @@ async function listSessionsFrom(database: Database, startDate: LocalDate): Promi
   const logs = await listLogsFrom(database, startDate);
   const runs = await listRunsLoggedFrom(database, startDate);
   return logs.reverse().map(({ date, styles, feedback, runId }) => {
-    const playedSteps = listPlayedSteps(runs.find((run) => run.id === runId)?.steps ?? []);
+    const run = runs.find(({ id }) => id === runId);
+    const playedSteps = listPlayedSteps(run?.steps ?? []);
     const steps = playedSteps.map(({ playedSec, ...step }) => ({ ...step, sec: playedSec }));
-    return { date, styles, feedback, steps, movementIds: steps.map((step) => step.movementId) };
+    return { date, styles, feedback, steps, title: run?.title, movementIds: steps.map((step) => step.movementId) };
   });
 }

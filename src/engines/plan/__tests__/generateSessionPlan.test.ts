@@ -121,6 +121,12 @@ describe('title and reason', () => {
     expect(titles).toEqual(['Strong center', 'Core, front and center', 'From the core out', 'Pilates on the mat']);
   });
 
+  test('a title that a recent session had gives way to another that fits', () => {
+    const { title } = generateSessionPlan(createRequest());
+    const recentSessions = [{ date: SUNDAY, title, styles: [], movementIds: [] }];
+    expect(generateSessionPlan(createRequest({ recentSessions })).title).not.toBe(title);
+  });
+
   test('30 plans have at least 12 titles', () => {
     expect(new Set(generatePlans({}).map((plan) => plan.title)).size).toBeGreaterThanOrEqual(12);
   });

@@ -6,7 +6,7 @@ const SAME_POSITION_SCORE = 4;
 const SAME_PRIMARY_FOCUS_SCORE = 2;
 const SHARED_FOCUS_SCORE = 1;
 const SHARED_GOAL_SCORE = 0.75;
-const SAME_SIDE_COUNT_SCORE = 2;
+const SAME_SIDE_COUNT_SCORE = 3;
 const SAME_STYLE_SCORE = 0.5;
 /** For each unit of difference. */
 const INTENSITY_PENALTY = 1.5;
