@@ -1,12 +1,8 @@
-import { Redirect, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
 
 import { useHasProfile } from '@/hooks/useAppData';
 import { useReminderRouting } from '@/hooks/useReminderRouting';
 import { useTheme } from '@/theme';
-
-/** Every other route needs a profile. */
-const PUBLIC_ROUTE_NAMES = ['onboarding', 'privacy', 'terms', '+not-found'];
 
 export function RootNavigator() {
   const { colors, reducedMotion } = useTheme();
@@ -20,20 +16,32 @@ export function RootNavigator() {
         contentStyle: { backgroundColor: colors.background },
         animation: reducedMotion ? 'none' : 'default',
       }}
-      screenLayout={({ route, children }) =>
-        PUBLIC_ROUTE_NAMES.includes(route.name) ? children : <ProfileGuard>{children}</ProfileGuard>
-      }
     >
       <Stack.Protected guard={hasProfile}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="plans/[planId]" />
+        {/* A hand or a foot that brushes the edge of the screen must not end the session. */}
+        <Stack.Screen name="player/[runId]" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="summary/[runId]" />
+        <Stack.Screen name="saved" />
+        <Stack.Screen name="movements/[movementId]" />
+        <Stack.Screen name="programs/[programId]" />
+        <Stack.Screen name="routines/new" />
+        <Stack.Screen name="routines/[routineId]" />
+        <Stack.Screen name="history/index" />
+        <Stack.Screen name="history/[logId]" />
+        <Stack.Screen name="weight" />
+        <Stack.Screen name="paywall" />
+        <Stack.Screen name="settings/index" />
+        <Stack.Screen name="settings/plan/[questionId]" />
+        <Stack.Screen name="settings/redo" />
+        <Stack.Screen name="settings/hidden" />
+        <Stack.Screen name="settings/reminders" />
+        <Stack.Screen name="settings/backup" />
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </Stack>
   );
-}
-
-function ProfileGuard({ children }: { children: ReactElement }) {
-  return useHasProfile() ? children : <Redirect href="/onboarding" />;
 }

@@ -1,0 +1,22 @@
+import { getMovement } from '@/catalog';
+
+import { getFormCue, getSpokenIntroduction } from '..';
+
+const BIRD_DOG = getMovement('bird-dog');
+const STEPS = ['left', 'right'].map((side) => ({ movementId: BIRD_DOG.id, side, sec: 30, phase: 'main' }));
+
+test('the voice names the movement and the side, and sets it up', () => {
+  expect(getSpokenIntroduction(STEPS, 0, true)).toBe(`Bird dog, left side. ${BIRD_DOG.setupCue}`);
+});
+
+test('the second side is announced as a change of sides', () => {
+  expect(getSpokenIntroduction(STEPS, 1, false)).toBe('Change sides. Bird dog, right side.');
+});
+
+test('a run that resumes on the second side sets the movement up again', () => {
+  expect(getSpokenIntroduction(STEPS, 1, true)).toContain(BIRD_DOG.setupCue);
+});
+
+test('the second side gets the next form cue', () => {
+  expect([getFormCue(STEPS, 0), getFormCue(STEPS, 1)]).toEqual(BIRD_DOG.cues.slice(0, 2));
+});
