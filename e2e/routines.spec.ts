@@ -48,9 +48,8 @@ test('a free user builds a routine and reorders it by drag; it persists, and Pla
 test('steps reorder without dragging', async ({ app }) => {
   await app.launchOnboarded();
   await draftRoutine(app, 'Morning', MOVEMENT_NAMES);
-  await app.pressButton('Reorder Squat');
-  await app.pressButton('Move up');
-  await app.pressButton('Move up');
+  await app.pressButton('Move Squat up');
+  await app.pressButton('Move Squat up');
   await expect.poll(() => listStepOrder(app)).toEqual(['Squat', 'Cat-cow', 'Cobra']);
 });
 

@@ -53,9 +53,5 @@ export async function tourAdvancedControls(app, visitScreen) {
   await app.launchOnboarded({ premium: true });
   await app.pressButton('Start');
   await app.pressButton('Adjust session');
-  await app
-    .getButton(/^Reorder /)
-    .first()
-    .click();
   await visitScreen('player-adjust');
 }

@@ -12,7 +12,14 @@ test('the empty state clears the search and the filters', async () => {
   await pressControl('Favorites', 'checkbox');
   await pressControl('Clear filters');
   expect(screen.getByLabelText('Search movements')).toHaveDisplayValue('');
-  expect(screen.getByRole('button', { name: /^Ankle pumps, .*, locked$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Bird dog,/ })).toBeOnTheScreen();
+});
+
+test('a free user sees a lock on a Premium movement', async () => {
+  await renderApp(await createTestDependencies(), '/explore');
+  fireEvent.changeText(screen.getByLabelText('Search movements'), 'teaser');
+  await advanceTime(0);
+  expect(screen.getByRole('button', { name: /^Teaser, .*, locked$/ })).toBeOnTheScreen();
 });
 
 test('a locked movement can be favorited', async () => {

@@ -126,8 +126,7 @@ describe('advanced controls', () => {
     await pressControl('Adjust session');
     await pressControl('Lengthen this step by 15 seconds');
     await pressControl('Repeat step');
-    await pressControl('Reorder Knees to chest');
-    await pressControl('Move up');
+    await pressControl('Move Knees to chest up');
     await pressControl('Close');
     await pressControl('Swap movement');
     await pressControl(/^Heel slides/);

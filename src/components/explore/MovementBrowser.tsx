@@ -37,10 +37,14 @@ export function MovementBrowser({ columnCount, onSelect, title, addedMovementIds
   const query = useDeferredValue(queryText);
   const favoriteIds = favoritesQuery.data;
 
-  const movements = useMemo(
-    () => searchMovements({ ...filters, query }).filter(({ id }) => !filters.favoritesOnly || favoriteIds?.has(id)),
-    [query, filters, favoriteIds],
-  );
+  const movements = useMemo(() => {
+    const matches = searchMovements({ ...filters, query }).filter(
+      ({ id }) => !filters.favoritesOnly || favoriteIds?.has(id),
+    );
+    if (query.trim() !== '') return matches;
+    // With no query to rank by, the movements that the user can open come first.
+    return matches.sort((a, b) => Number(isLocked(a, premiumActive)) - Number(isLocked(b, premiumActive)));
+  }, [query, filters, favoriteIds, premiumActive]);
 
   function clearFilters() {
     setQueryText('');

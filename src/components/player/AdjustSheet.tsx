@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ReorderableList } from '@/components/steps/ReorderableList';
 import { StepRow } from '@/components/steps/StepRow';
-import { Button, Column, Icon, ListGroup, Sheet, Text } from '@/components/ui';
+import { Button, Column, Icon, ListGroup, Row, Sheet, Text } from '@/components/ui';
 import { describeStep, moveUpcomingStep } from '@/engines/player';
 import { useCurrentStep, usePlayerState } from '@/hooks/player/usePlayerState';
 import { usePremiumActive } from '@/hooks/useAppData';
@@ -52,7 +52,17 @@ export function AdjustSheet({ onClose }: { onClose(): void }) {
         items={upcomingSteps}
         getKey={getStepKey}
         getLabel={describeStep}
-        renderItem={(step, dragHandle) => <StepRow step={step} trailing={dragHandle} />}
+        renderItem={(step, { moveButtons, dragHandle }) => (
+          <Row wrap gap="none" justify="flex-end">
+            <View style={styles.step}>
+              <StepRow step={step} />
+            </View>
+            <Row gap="none">
+              {moveButtons}
+              {dragHandle}
+            </Row>
+          </Row>
+        )}
         onMove={(fromIndex, toIndex) => updatePlayback((playback) => moveUpcomingStep(playback, fromIndex, toIndex))}
         contentStyle={styles.listContent}
         header={
@@ -70,5 +80,6 @@ export function AdjustSheet({ onClose }: { onClose(): void }) {
 
 const styles = StyleSheet.create({
   listContent: { padding: SPACING.md, paddingTop: SPACING.xs },
+  step: { flexGrow: 1, flexBasis: 210, marginRight: -SPACING.sm },
   listHeader: { paddingBottom: SPACING.sm },
 });

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { DurationStepper } from '@/components/steps/DurationStepper';
 import { StepRow } from '@/components/steps/StepRow';
 import { Button, Icon, ListGroup, Row } from '@/components/ui';
 import { adjustStepLength, type Playback, repeatStep } from '@/engines/player';
 import { useCurrentStep } from '@/hooks/player/usePlayerState';
 import { SPACING } from '@/theme';
+
+import { DurationStepper } from './DurationStepper';
 
 interface CurrentStepControlsProps {
   isLocked?: boolean;
@@ -19,7 +20,6 @@ export function CurrentStepControls({ isLocked, onEdit }: CurrentStepControlsPro
       <StepRow step={step} trailing={isLocked && <Icon name="lock-outline" color="accent" />} />
       <Row wrap justify="space-between" style={styles.controls}>
         <DurationStepper
-          stepLabel="this step"
           sec={step.sec}
           onAdjust={(deltaSec) => onEdit((playback) => adjustStepLength(playback, deltaSec))}
         />

@@ -89,9 +89,7 @@ export function RoutineEditorScreen({ routine }: { routine: Routine | null }) {
         items={stepFields}
         getKey={(field) => String(field.key)}
         getLabel={describeStep}
-        renderItem={(field, dragHandle) => (
-          <StepEditor field={field} dragHandle={dragHandle} onUpdate={updateStepFields} />
-        )}
+        renderItem={(field, controls) => <StepEditor field={field} controls={controls} onUpdate={updateStepFields} />}
         onMove={(fromIndex, toIndex) => updateStepFields((fields) => moveItem(fields, fromIndex, toIndex))}
         header={
           <Column gap="md" style={styles.listHeader}>

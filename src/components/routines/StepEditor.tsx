@@ -1,7 +1,7 @@
-import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MovementStill } from '@/components/movements/MovementStill';
+import type { ReorderControls } from '@/components/steps/ReorderableList';
 import { SIDE_LABELS, STEP_STILL_WIDTH } from '@/components/steps/StepRow';
 import { Column, ErrorText, IconButton, Row, Text, TextField } from '@/components/ui';
 import { describeStep, getMovementName } from '@/engines/player';
@@ -10,11 +10,11 @@ import { SPACING } from '@/theme';
 
 interface StepEditorProps {
   field: StepField;
-  dragHandle: ReactNode;
+  controls: ReorderControls;
   onUpdate(change: (stepFields: StepField[]) => StepField[]): void;
 }
 
-export function StepEditor({ field, dragHandle, onUpdate }: StepEditorProps) {
+export function StepEditor({ field, controls, onUpdate }: StepEditorProps) {
   const { key, movementId, side, secText } = field;
   const label = describeStep(field);
 
@@ -34,7 +34,7 @@ export function StepEditor({ field, dragHandle, onUpdate }: StepEditorProps) {
             </Text>
           )}
         </Column>
-        {dragHandle}
+        {controls.dragHandle}
       </Row>
       <Row wrap justify="space-between" gap="xs">
         <Row>
@@ -49,10 +49,11 @@ export function StepEditor({ field, dragHandle, onUpdate }: StepEditorProps) {
             />
           </View>
           <Text variant="small" color="textSecondary">
-            seconds
+            sec
           </Text>
         </Row>
         <Row gap="none">
+          {controls.moveButtons}
           <IconButton
             icon="content-copy"
             label={`Duplicate ${label}`}

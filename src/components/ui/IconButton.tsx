@@ -9,7 +9,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
-  onPress(): void;
+  onPress?(): void;
   variant?: 'outlined' | 'primary' | 'plain';
   color?: ColorName;
   size?: number;
@@ -29,7 +29,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={[
         styles.button,
         { width: size, height: size },

@@ -7,18 +7,16 @@ import { formatDuration } from '@/utils/format';
 const INCREMENT_SEC = 15;
 
 interface DurationStepperProps {
-  /** Names the step in the buttons' labels. */
-  stepLabel: string;
   sec: number;
   onAdjust(deltaSec: number): void;
 }
 
-export function DurationStepper({ stepLabel, sec, onAdjust }: DurationStepperProps) {
+export function DurationStepper({ sec, onAdjust }: DurationStepperProps) {
   return (
     <Row gap="xs">
       <IconButton
         icon="minus"
-        label={`Shorten ${stepLabel} by ${INCREMENT_SEC} seconds`}
+        label={`Shorten this step by ${INCREMENT_SEC} seconds`}
         disabled={sec <= MIN_STEP_SEC}
         onPress={() => onAdjust(-INCREMENT_SEC)}
       />
@@ -27,7 +25,7 @@ export function DurationStepper({ stepLabel, sec, onAdjust }: DurationStepperPro
       </Text>
       <IconButton
         icon="plus"
-        label={`Lengthen ${stepLabel} by ${INCREMENT_SEC} seconds`}
+        label={`Lengthen this step by ${INCREMENT_SEC} seconds`}
         disabled={sec >= MAX_STEP_SEC}
         onPress={() => onAdjust(INCREMENT_SEC)}
       />
