@@ -138,6 +138,17 @@ describe('a tap on a notification', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('leaves a running session ready to resume', async () => {
+    const notificationId = await scheduleNotification('movement');
+    await renderApp(device);
+    await pressControl('Start');
+
+    act(() => scheduler.pressNotification(notificationId));
+    await advanceTime(0);
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    expect(screen).toHavePathname('/');
+  });
+
   test('opens the program from a cold start, above Today', async () => {
     await completeSession(device, { kind: 'program', programId: STARTER_PROGRAM.id, dayNumber: 1 });
     scheduler.pressNotification(await scheduleNotification('program'));

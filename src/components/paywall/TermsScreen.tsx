@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
+
 import { FREE_RUNS_PER_WEEK } from '@/engines/access';
 import { TRIAL_DAY_COUNT } from '@/services/purchases/PurchaseService';
 
-import { Column, Screen, ScreenTitle, Text, TopBar } from '../ui';
+import { Button, Column, Screen, ScreenTitle, Text, TopBar } from '../ui';
 
 const SECTIONS = [
   {
@@ -50,6 +52,7 @@ export function TermsScreen() {
           <Text color="textSecondary">{text}</Text>
         </Column>
       ))}
+      <Button label="Read about your privacy" variant="secondary" onPress={() => router.navigate('/privacy')} />
     </Screen>
   );
 }
