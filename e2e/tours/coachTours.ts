@@ -28,6 +28,7 @@ export async function tourFreeCoachAndPrograms(app, visitScreen) {
   for (const remainingCount of [2, 1, 0]) {
     await removeButtons.first().click();
     await expect(removeButtons).toHaveCount(remainingCount);
+    await app.pressButton(/^Dismiss/);
   }
   await visitScreen('saved-sessions-empty');
 

@@ -40,6 +40,7 @@ export function SavedSessionCard({ plan, status }: SavedSession) {
           variant="secondary"
           compact
           onPress={removeSession}
+          style={styles.removeButton}
         />
       </Row>
     </Card>
@@ -48,5 +49,6 @@ export function SavedSessionCard({ plan, status }: SavedSession) {
 
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 14 },
-  startButton: { flexGrow: 1 },
+  startButton: { flexGrow: 6 },
+  removeButton: { flexGrow: 1 },
 });

@@ -29,7 +29,11 @@ function ActiveProgramCard({ program, currentDay, isLocked }: ProgramStatus) {
     <Card padding="sm">
       <Row>
         <Touchable onPress={() => openProgram(program)} style={styles.link}>
-          <MovementStill movementId={getDayCoverMovementId(program, currentDay)} width={STILL_WIDTH} />
+          <MovementStill
+            movementId={getDayCoverMovementId(program, currentDay)}
+            width={STILL_WIDTH}
+            style={styles.still}
+          />
           <Column fill gap="none">
             <Text variant="caption" color="accent">
               {program.name}
@@ -53,4 +57,5 @@ function ActiveProgramCard({ program, currentDay, isLocked }: ProgramStatus) {
 
 const styles = StyleSheet.create({
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  still: { maxWidth: '28%' },
 });

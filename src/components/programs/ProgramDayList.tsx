@@ -1,6 +1,6 @@
 import { MovementStill } from '@/components/movements/MovementStill';
 import { STEP_STILL_WIDTH } from '@/components/steps/StepRow';
-import { Icon, ListGroup, ListRow } from '@/components/ui';
+import { Button, Column, Icon, ListGroup, ListRow, Row, Text } from '@/components/ui';
 import { estimateMinutes } from '@/engines/plan';
 import { getDayCoverMovementId, getDayState, type ProgramDayState, type ProgramStatus } from '@/engines/programs';
 import type { ProgramDay } from '@/types/program';
@@ -14,27 +14,44 @@ const STATE_ICONS = {
   upcoming: undefined,
 };
 
-export function ProgramDayList({ status, onSelect }: { status: ProgramStatus; onSelect(day: ProgramDay): void }) {
+interface ProgramDayListProps {
+  status: ProgramStatus;
+  onSelect(day: ProgramDay): void;
+  onRestart(): void;
+}
+
+export function ProgramDayList({ status, onSelect, onRestart }: ProgramDayListProps) {
+  const canRestart = status.completedDayCount > 0;
   return (
-    <ListGroup title="Day by day">
-      {status.program.days.map((day) => {
-        const dayState = getDayState(status, day);
-        const details = [
-          `Day ${formatNumber(day.dayNumber)}`,
-          `${formatNumber(estimateMinutes(day.steps))} min`,
-          STATE_LABELS[dayState],
-        ];
-        return (
-          <ListRow
-            key={day.dayNumber}
-            leading={<MovementStill movementId={getDayCoverMovementId(status.program, day)} width={STEP_STILL_WIDTH} />}
-            title={day.title}
-            description={details.filter(Boolean).join(' · ')}
-            trailing={STATE_ICONS[dayState]}
-            onPress={() => onSelect(day)}
-          />
-        );
-      })}
-    </ListGroup>
+    <Column gap={canRestart ? 'none' : 'sm'}>
+      <Row wrap justify="space-between">
+        <Text role="heading" variant="label" color="textSecondary">
+          Day by day
+        </Text>
+        {canRestart && <Button label="Restart" icon="restart" variant="link" onPress={onRestart} />}
+      </Row>
+      <ListGroup>
+        {status.program.days.map((day) => {
+          const dayState = getDayState(status, day);
+          const details = [
+            `Day ${formatNumber(day.dayNumber)}`,
+            `${formatNumber(estimateMinutes(day.steps))} min`,
+            STATE_LABELS[dayState],
+          ];
+          return (
+            <ListRow
+              key={day.dayNumber}
+              leading={
+                <MovementStill movementId={getDayCoverMovementId(status.program, day)} width={STEP_STILL_WIDTH} />
+              }
+              title={day.title}
+              description={details.filter(Boolean).join(' · ')}
+              trailing={STATE_ICONS[dayState]}
+              onPress={() => onSelect(day)}
+            />
+          );
+        })}
+      </ListGroup>
+    </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ConfirmSheet, QueryScreen, Row, Screen, TopBar } from '@/components/ui';
+import { Button, ConfirmSheet, QueryScreen, Screen, TopBar } from '@/components/ui';
 import { isAboveLevel } from '@/engines/programs';
 import { useProfile } from '@/hooks/useAppData';
 import { useEnrollmentAction } from '@/hooks/useEnrollmentAction';
@@ -56,37 +56,25 @@ function ProgramDetailContent({ detail }: { detail: ProgramDetail }) {
       state !== 'completed' && <StartDayButton detail={detail} day={currentDay} onStart={requestStart} />
     );
 
+  const pauseButton = state === 'active' && (
+    <Button
+      label="Pause"
+      aria-label="Pause program"
+      icon="pause"
+      variant="secondary"
+      compact
+      onPress={() => runEnrollmentAction(pauseProgram)}
+    />
+  );
+
   return (
-    <Screen
-      footer={footer}
-      header={
-        <TopBar>
-          <Row wrap justify="flex-end">
-            {state === 'active' && (
-              <Button
-                label="Pause"
-                aria-label="Pause program"
-                icon="pause"
-                variant="secondary"
-                compact
-                onPress={() => runEnrollmentAction(pauseProgram)}
-              />
-            )}
-            {detail.completedDayCount > 0 && (
-              <Button
-                label="Restart"
-                icon="restart"
-                variant="secondary"
-                compact
-                onPress={() => setOpenSheet({ kind: 'restart' })}
-              />
-            )}
-          </Row>
-        </TopBar>
-      }
-    >
+    <Screen header={<TopBar actions={pauseButton} />} footer={footer}>
       {completion ? <ProgramCompletion program={program} completion={completion} /> : <ProgramHeader status={detail} />}
-      <ProgramDayList status={detail} onSelect={(day) => setOpenSheet({ kind: 'day', day })} />
+      <ProgramDayList
+        status={detail}
+        onSelect={(day) => setOpenSheet({ kind: 'day', day })}
+        onRestart={() => setOpenSheet({ kind: 'restart' })}
+      />
       {openSheet?.kind === 'day' && (
         <ProgramDaySheet detail={detail} day={openSheet.day} onStart={startDay} onClose={closeSheet} />
       )}
