@@ -92,7 +92,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
         'downward-dog': 40,
         'adductor-rock-back': 30,
         'frog-stretch': 50,
-        'hip-switches': 50,
+        'hip-switches': 40,
       },
       cool_down: { mermaid: 40, 'happy-baby': 45, savasana: 75 },
     },

@@ -107,7 +107,8 @@ export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]
     ranking.filter(({ sec }) => sec >= mainSec * minShare).map(({ key }) => key);
 
   const focusRanking = rankByStepSec(mainSteps, (movement) => [movement.focus[0]]);
-  const [focus] = listKeysAbove(focusRanking, MIN_FOCUS_SHARE);
+  // A session that no single area leads is a whole-body one.
+  const [focus = 'full_body'] = listKeysAbove(focusRanking, MIN_FOCUS_SHARE);
   const [goal] = listKeysAbove(
     rankByStepSec(mainSteps, (movement) => goals.filter((candidate) => movement.goals.includes(candidate))),
     MIN_GOAL_SHARE,
@@ -120,11 +121,10 @@ export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]
     (area) => FOCUS_PHRASES[area]?.[tone],
   );
 
-  const titles = [
+  return [
     ...listSubjectTitles(steps, { focus, goal, style }),
     ...(firstPhrase && secondPhrase ? [`${firstPhrase[0].toUpperCase()}${firstPhrase.slice(1)}, ${secondPhrase}`] : []),
   ];
-  return titles.length > 0 ? titles : FOCUS_TITLES.full_body[tone];
 }
 
 /** Picks one of `titles` that no recent session had, or else the one that was used longest ago. */
