@@ -1,5 +1,8 @@
 import { Column, IconButton, Row, Text } from '@/components/ui';
 
+/** The longest month name must fit beside the buttons on the narrowest phone. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface PeriodPagerProps {
   title: string;
   overline?: string;
@@ -20,29 +23,30 @@ export function PeriodPager({
   onShift,
 }: PeriodPagerProps) {
   return (
-    <Row wrap gap="xs" justify="space-between">
-      <Column gap="none" aria-live="polite" style={{ maxWidth: '100%' }}>
+    // Top alignment keeps the buttons in one position when the title of the next period wraps.
+    <Row gap="xs" align="flex-start">
+      <Column fill gap="none" justify="center" aria-live="polite" style={{ alignSelf: 'stretch' }}>
         {overline !== undefined && (
           <Text variant="label" color="textSecondary">
             {overline}
           </Text>
         )}
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="small" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </Column>
-      <Row gap="xs">
-        <IconButton
-          icon="chevron-left"
-          label={`Previous ${periodName}`}
-          disabled={!hasPrevious}
-          onPress={() => onShift(-1)}
-        />
-        <IconButton icon="chevron-right" label={`Next ${periodName}`} disabled={!hasNext} onPress={() => onShift(1)} />
-      </Row>
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${periodName}`}
+        disabled={!hasPrevious}
+        onPress={() => onShift(-1)}
+      />
+      <IconButton icon="chevron-right" label={`Next ${periodName}`} disabled={!hasNext} onPress={() => onShift(1)} />
     </Row>
   );
 }

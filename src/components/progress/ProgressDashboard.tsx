@@ -28,10 +28,10 @@ export function ProgressDashboard({ totals, milestones, recentEntries, dateRange
           {premiumActive && <WeekCard {...dateRange} />}
           <MilestonesCard milestones={milestones} />
           {hasHistory && <RecentHistory entries={recentEntries} />}
+          {!premiumActive && <PremiumInsightsCard />}
         </Column>
         <Column gap="md" fill={isWide}>
           <CalendarCard {...dateRange} />
-          {!premiumActive && <PremiumInsightsCard />}
           <WeightCard />
         </Column>
       </Layout>

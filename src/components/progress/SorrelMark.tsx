@@ -1,8 +1,11 @@
 import { Image } from 'expo-image';
+import { View } from 'react-native';
 
-/** The app's leaf, in the colors for a dark background. */
+/** Decorative: the app's leaf, in the colors for a dark background. */
 export function SorrelMark({ size }: { size: number }) {
   return (
-    <Image alt="" source={require('../../../assets/icons/splash-dark.png')} style={{ width: size, height: size }} />
+    <View aria-hidden>
+      <Image alt="" source={require('../../../assets/icons/splash-dark.png')} style={{ width: size, height: size }} />
+    </View>
   );
 }

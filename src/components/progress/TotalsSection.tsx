@@ -27,7 +27,7 @@ export function TotalsSection({ totals }: { totals: ProgressTotals }) {
         onPress={() => setIsExplaining(true)}
       />
       <Sheet visible={isExplaining} title="How your streak works" onClose={() => setIsExplaining(false)}>
-        <StreakRule icon="leaf" text="Each day that you finish a session adds one." />
+        <StreakRule icon="leaf" text="Every day on which you finish a session counts toward it." />
         <StreakRule icon="weather-night" text="Rest days are part of your plan, so they never break it." />
         <StreakRule
           icon="calendar-refresh-outline"
