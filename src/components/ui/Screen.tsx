@@ -33,6 +33,8 @@ export function Screen({ children, header, footer, scrollable = true, width = 't
         {header && <View style={[column, styles.header]}>{header}</View>}
         {scrollable ? (
           <ScrollView
+            // Lets a hardware keyboard scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrollContent, !header && styles.contentWithoutHeader]}
           >
