@@ -7,7 +7,7 @@ export const clamshell: Clip = {
   camera: { azimuth: 103, elevation: 19 },
   posterSec: 2,
   keyframes: [
-    { holdSec: 0.3, transitionSec: 1.5 },
-    { leftLeg: { flex: 32, abduct: 28, rotate: 38 }, holdSec: 0.7, transitionSec: 1.5 },
+    { breath: 'inhaled', holdSec: 0.3, transitionSec: 1.5 },
+    { leftLeg: { flex: 32, abduct: 28, rotate: 38 }, breath: 'exhaled', holdSec: 0.7, transitionSec: 1.5 },
   ],
 };

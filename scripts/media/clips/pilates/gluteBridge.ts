@@ -7,7 +7,7 @@ export const gluteBridge: Clip = {
   camera: { azimuth: 76, elevation: 15 },
   posterSec: 2.8,
   keyframes: [
-    { holdSec: 0.4, transitionSec: 1.8 },
+    { breath: 'inhaled', holdSec: 0.4, transitionSec: 1.8 },
     {
       pelvis: { pitch: -121 },
       thoracic: { flex: 8 },
@@ -15,6 +15,7 @@ export const gluteBridge: Clip = {
       arms: { flex: -30 },
       legs: { flex: 0, knee: 104 },
       contacts: ['head', 'upperBack', 'soles', 'palms'],
+      breath: 'exhaled',
       holdSec: 1,
       transitionSec: 1.8,
     },

@@ -18,9 +18,9 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 1.8,
     guidance:
       'Float your head and chest up while your forearms stay down. It strengthens the upper back that helps you stand tall.',
-    setupCue: 'Lie face down, forearms on the mat, hands by your ears.',
+    setupCue: 'Lie face down, forearms on the mat beside your chest.',
     instructions: [
-      'Lie face down with your legs long, your elbows bent and wide, and your hands on the mat beside your head.',
+      'Lie face down with your legs long, your forearms on the mat beside your chest and your hands just ahead of your shoulders.',
       'Inhale, slide your shoulders away from your ears and lift your head and breastbone.',
       'Keep your forearms and lowest ribs on the mat, and look just ahead of your hands.',
       'Exhale and lengthen back down.',

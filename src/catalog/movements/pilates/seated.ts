@@ -176,9 +176,9 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 2.8,
     guidance:
       'A playful roll with your knees open and your feet clapping like flippers. It is the traditional finish to a mat class.',
-    setupCue: 'Sit, knees open, and hold your ankles from the inside.',
+    setupCue: 'Sit, knees open, and hold your calves from underneath.',
     instructions: [
-      'Sit with your knees open and your feet together. Reach between your legs, hold your ankles and lift your feet.',
+      'Sit with your knees open and your feet together. Reach between your legs, hold under your calves and lift your feet.',
       'Balance with a round back and clap your feet together three times.',
       'Inhale and roll back to your shoulder blades.',
       'Exhale, roll up to your balance and clap again.',

@@ -18,9 +18,9 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
     metPerMin: 1.8,
     guidance:
       'A small, slow rock of the pelvis that wakes up your deep belly muscles and helps you find a neutral spine.',
-    setupCue: 'Lie on your back, knees bent, hands on your hips.',
+    setupCue: 'Lie on your back, knees bent, hands on your ribs.',
     instructions: [
-      'Lie on your back with your knees bent, your feet hip-width apart and your hands on your hip bones.',
+      'Lie on your back with your knees bent, your feet hip-width apart and your hands on your lower ribs.',
       'Exhale, draw your belly in and tip your pelvis toward you until your lower back meets the mat.',
       'Inhale and tip your pelvis away, so a small arch returns under your lower back.',
       'Keep rocking with your breath. Your hips stay on the mat.',
@@ -28,7 +28,7 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
     cues: ['Exhale and melt your back into the mat.', 'Let your belly do the work.', 'Keep it small and smooth.'],
     commonMistakes: ['Pushing with the feet until the hips lift off the mat.', 'Forcing the arch so the ribs flare.'],
     modifications: [
-      'Easier: Make the rock so small that only your hands can feel it.',
+      'Easier: Make the rock so small that you feel it more than you see it.',
       'Harder: Hold the tuck for a full breath before each release.',
     ],
   },

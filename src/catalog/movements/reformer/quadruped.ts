@@ -21,8 +21,8 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'From hands and knees, lift your hips and round your back.',
     instructions: [
       'From hands and knees, tuck your toes and lift your hips. Round your back and look toward your feet.',
-      'Exhale, scoop your belly and take one small step in with each foot, legs nearly straight.',
-      'Let your heels sink toward the mat.',
+      'Exhale, scoop your belly and take one small step in with each foot.',
+      'Straighten your legs and let your heels sink toward the mat.',
       'Inhale and step each foot back, keeping your back round.',
     ],
     cues: [

@@ -1,0 +1,51 @@
+import { extendPose } from '../../rig/channels';
+import type { Clip, Pose } from '../../rig/format';
+import { sideLying } from '../basePoses';
+
+const arched = extendPose(sideLying, {
+  pelvis: { pitch: 60 },
+  lumbar: { bend: -12 },
+  thoracic: { bend: -16 },
+  neck: { bend: -8, twist: 0 },
+  leftArm: { flex: 0, abduct: 158, rotate: 80, elbow: 16, pronate: -70, wrist: 0, fingers: 8 },
+  rightArm: { flex: -3, abduct: 96, rotate: 74, pronate: 77, wrist: 78, fingers: 2, shrug: 0 },
+  legs: { flex: 0, knee: 0 },
+  leftLeg: { abduct: -10, ankle: -1, invert: -9 },
+  rightLeg: { abduct: 3, ankle: 2, invert: 19 },
+  contacts: ['rightPalm', 'rightFootEdge'],
+  selfContacts: [['leftInnerHeel', 'rightInnerHeel']],
+});
+const seatedOnHip: Pose = {
+  pelvis: { pitch: 58 },
+  lumbar: { flex: 4, bend: 20 },
+  thoracic: { bend: 12 },
+  neck: { bend: 8 },
+  leftArm: { flex: 12, abduct: 40, rotate: 20, elbow: 8, pronate: -20 },
+  rightArm: { flex: 13, abduct: 64, rotate: 71, pronate: 83, wrist: 46 },
+  leftLeg: { flex: 81, abduct: 16, rotate: -5, knee: 125, ankle: -15 },
+  rightLeg: { flex: 82, abduct: -25, rotate: 15, knee: 116, ankle: -12 },
+  contacts: ['rightPalm', 'rightFootEdge', 'rightHip'],
+};
+const rising: Pose = {
+  pelvis: { pitch: 55 },
+  lumbar: { bend: 2 },
+  thoracic: { bend: 0 },
+  neck: { bend: 0 },
+  leftArm: { abduct: 92, rotate: 60, elbow: 8 },
+  rightArm: { flex: 0, abduct: 62, pronate: 80 },
+  leftLeg: { flex: 36, abduct: 8, rotate: 6, knee: 71 },
+  rightLeg: { flex: 34, abduct: -18, rotate: -9, knee: 62 },
+};
+
+export const sideBend: Clip = {
+  id: 'side-bend',
+  base: arched,
+  camera: { azimuth: 88, elevation: 10 },
+  posterSec: 3.5,
+  keyframes: [
+    { ...seatedOnHip, breath: 'exhaled', holdSec: 0.5, transitionSec: 1 },
+    { ...rising, transitionSec: 1.5 },
+    { breath: 'inhaled', holdSec: 1, transitionSec: 1.5 },
+    { ...rising, transitionSec: 1.1 },
+  ],
+};
