@@ -1,3 +1,6 @@
+// This directory has no PrivacyInfo.xcprivacy. React Native's post-install hook adds the phone app's manifest to every
+// application target, and Xcode fails when two files have the same destination.
+
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 
 /** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */

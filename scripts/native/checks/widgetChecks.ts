@@ -6,6 +6,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { WIDGET_FONTS } from '@/services/widgets/android/widgetTheme';
 
+import easConfig from '../../../eas.json';
 import type { GeneratedProject, ProjectChecks } from '../generatedProject';
 import {
   ANDROID_RESOURCE_DIRECTORY,
@@ -48,15 +49,37 @@ export const WIDGET_CHECKS: ProjectChecks = {
     }
   },
 
-  'each extension has its own sources, the shared sources and a privacy manifest'(project) {
+  'each extension has its own sources and the shared sources'(project) {
     for (const { name, directory } of EXTENSION_TARGETS) {
       const groups = readTarget(project, name).props.fileSystemSynchronizedGroups ?? [];
       assert.deepEqual(
         groups.map((group) => group.props.path),
         [directory, '_shared'],
       );
+    }
+  },
+
+  'the widget and the complication have a privacy manifest'(project) {
+    for (const directory of ['widget', 'watch-widget']) {
       assert.match(JSON.stringify(readPropertyList(project, `targets/${directory}/PrivacyInfo.xcprivacy`)), /1C8F\.1/);
     }
+  },
+
+  'the watch app has no privacy manifest of its own'(project) {
+    assert.ok(
+      !project.hasFile('targets/watch/PrivacyInfo.xcprivacy'),
+      'pod install adds ios/Sorrel/PrivacyInfo.xcprivacy to every application target, and Xcode fails on a second file.',
+    );
+  },
+
+  'each extension has the version and the build number of the app'(project) {
+    const { CFBundleShortVersionString, CFBundleVersion } = readPropertyList(project, 'ios/Sorrel/Info.plist');
+    for (const { name } of EXTENSION_TARGETS) {
+      const { buildSettings } = readTarget(project, name).getDefaultConfiguration().props;
+      assert.equal(String(buildSettings.MARKETING_VERSION), CFBundleShortVersionString);
+      assert.equal(String(buildSettings.CURRENT_PROJECT_VERSION), CFBundleVersion);
+    }
+    assert.equal(easConfig.cli.appVersionSource, 'local', 'A remote build number does not reach the extensions.');
   },
 
   'the watch app has its companion, its icon and its background mode'(project) {
