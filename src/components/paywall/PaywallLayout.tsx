@@ -7,8 +7,8 @@ import { MAX_CONTENT_WIDTHS, MEDIA_ASPECT_RATIO, RADII, SPACING } from '@/theme'
 import { MovementStill } from '../movements/MovementStill';
 import { Column, Row, Screen, TopBar } from '../ui';
 
-/** A low pose, which stays whole when a short screen crops the still. */
-const HERO_MOVEMENT_ID = 'bird-dog';
+/** A low pose, which stays whole and clear of the close button when a short screen crops the still. */
+const HERO_POSE = { movementId: 'bird-dog', side: 'right' } as const;
 /** The least height, at the normal text size, that leaves the plans visible above pinned actions. */
 const MIN_PINNED_LAYOUT_HEIGHT = 740;
 
@@ -18,16 +18,16 @@ interface PaywallLayoutProps {
 }
 
 export function PaywallLayout({ children, actions }: PaywallLayoutProps) {
-  const { width, height, isLandscape, isWide } = useWindowLayout();
+  const { width, height, isLandscape, isTablet, isWide } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   const closeBar = <TopBar kind="close" />;
 
   if (isLandscape && isWide) {
     return (
       <Screen width="wide" header={closeBar}>
-        <Row gap="lg" style={styles.columns}>
+        <Row gap="lg" align={isTablet ? 'center' : 'flex-start'} style={styles.columns}>
           <Column fill>
-            <MovementStill movementId={HERO_MOVEMENT_ID} style={styles.still} />
+            <MovementStill {...HERO_POSE} style={styles.still} />
           </Column>
           <Column fill gap="md">
             {children}
@@ -54,7 +54,7 @@ export function PaywallLayout({ children, actions }: PaywallLayoutProps) {
     <Screen footer={actions}>
       <Column style={styles.pinnedContent}>
         <View style={[styles.flexibleHero, { maxHeight: maxHeroHeight }]}>
-          <MovementStill movementId={HERO_MOVEMENT_ID} style={[styles.still, styles.croppedStill]} />
+          <MovementStill {...HERO_POSE} style={[styles.still, styles.croppedStill]} />
           <View style={styles.closeBar}>{closeBar}</View>
         </View>
         {children}
