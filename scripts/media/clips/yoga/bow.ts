@@ -3,12 +3,12 @@ import type { Clip } from '../../rig/format';
 export const bow: Clip = {
   id: 'bow',
   base: {
-    pelvis: { pitch: 99 },
-    lumbar: { flex: -31 },
-    thoracic: { flex: -25 },
-    neck: { flex: -24 },
-    arms: { flex: -64, elbow: 2, wrist: 3, deviate: -31, fingers: 40, shrug: 8, protract: -19 },
-    legs: { flex: -7, abduct: 4, rotate: -2, knee: 115, ankle: -35 },
+    pelvis: { pitch: 95 },
+    lumbar: { flex: -30 },
+    thoracic: { flex: -23 },
+    neck: { flex: -23 },
+    arms: { flex: -64, elbow: 2, wrist: 3, deviate: -33, fingers: 40, shrug: 12, protract: -20 },
+    legs: { flex: -13, abduct: 4, knee: 112, ankle: -35 },
     contacts: ['pelvis'],
     selfContacts: [
       ['leftPalm', 'leftOuterAnkle'],
@@ -20,10 +20,11 @@ export const bow: Clip = {
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {
-      thoracic: { flex: -27 },
-      neck: { flex: -27 },
-      arms: { deviate: -34, shrug: 20, protract: -16 },
-      legs: { flex: -9 },
+      pelvis: { pitch: 94 },
+      thoracic: { flex: -26 },
+      neck: { flex: -26 },
+      arms: { shrug: 26, protract: -13 },
+      legs: { flex: -15, knee: 114 },
       breath: 'inhaled',
       transitionSec: 3,
     },

@@ -3,7 +3,7 @@ import type { Clip } from '../../rig/format';
 export const happyBaby: Clip = {
   id: 'happy-baby',
   base: {
-    pelvis: { pitch: -96 },
+    pelvis: { pitch: -95 },
     lumbar: { flex: 5 },
     neck: { flex: 6 },
     arms: {
@@ -11,7 +11,7 @@ export const happyBaby: Clip = {
       abduct: 17,
       rotate: 3,
       elbow: -2,
-      pronate: -8,
+      pronate: -9,
       wrist: 9,
       deviate: -34,
       fingers: 35,
@@ -32,7 +32,7 @@ export const happyBaby: Clip = {
       pelvis: { pitch: -98 },
       lumbar: { flex: 9 },
       neck: { flex: 3 },
-      arms: { pronate: -10, protract: 8 },
+      arms: { protract: 8 },
       legs: { flex: 136, knee: 66 },
       breath: 'inhaled',
       transitionSec: 3,

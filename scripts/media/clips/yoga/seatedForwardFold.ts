@@ -8,7 +8,7 @@ export const seatedForwardFold: Clip = {
     thoracic: { flex: 21 },
     neck: { flex: 8 },
     arms: { flex: 101, abduct: 9, rotate: -25, elbow: 66, pronate: -12, wrist: 18, deviate: 13, fingers: 28 },
-    legs: { flex: 121, rotate: -2, knee: 3, ankle: 6 },
+    legs: { flex: 122, rotate: -2, knee: 3, ankle: 6 },
     contacts: ['pelvis', 'heels'],
     selfContacts: [
       ['leftPalm', 'leftOuterAnkle'],
@@ -22,7 +22,7 @@ export const seatedForwardFold: Clip = {
       pelvis: { pitch: 28 },
       lumbar: { flex: 29 },
       thoracic: { flex: 18 },
-      arms: { elbow: 58, deviate: 19, protract: 3 },
+      arms: { elbow: 59, deviate: 19, protract: 3 },
       legs: { flex: 116, rotate: -4, ankle: 2 },
       breath: 'inhaled',
       transitionSec: 3,

@@ -3,12 +3,12 @@ import type { Clip } from '../../rig/format';
 export const sphinx: Clip = {
   id: 'sphinx',
   base: {
-    pelvis: { pitch: 78 },
-    lumbar: { flex: -18 },
+    pelvis: { pitch: 80 },
+    lumbar: { flex: -22 },
     thoracic: { flex: -20 },
-    neck: { flex: -26 },
-    arms: { flex: 43, abduct: 2, elbow: 84, pronate: 88, wrist: -2, protract: 2 },
-    legs: { flex: -7, knee: 3, ankle: -61, invert: -2, toes: -5 },
+    neck: { flex: -24 },
+    arms: { flex: 41, abduct: 2, elbow: 84, pronate: 88, wrist: -2 },
+    legs: { flex: -6, knee: 3, ankle: -60, invert: -2, toes: -5 },
     contacts: ['pelvis', 'knees', 'insteps', 'elbows', 'palms'],
   },
   camera: { azimuth: 68, elevation: 11 },
@@ -16,10 +16,11 @@ export const sphinx: Clip = {
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {
-      lumbar: { flex: -16 },
-      thoracic: { flex: -24 },
-      neck: { flex: -31 },
-      arms: { protract: -1 },
+      pelvis: { pitch: 82 },
+      thoracic: { flex: -25 },
+      neck: { flex: -28 },
+      arms: { protract: -4 },
+      legs: { flex: -4 },
       breath: 'inhaled',
       transitionSec: 3,
     },

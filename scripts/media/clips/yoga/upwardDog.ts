@@ -3,12 +3,12 @@ import type { Clip } from '../../rig/format';
 export const upwardDog: Clip = {
   id: 'upward-dog',
   base: {
-    pelvis: { pitch: 72 },
-    lumbar: { flex: -30 },
-    thoracic: { flex: -27 },
-    neck: { flex: -16 },
-    arms: { flex: 15, abduct: 6, elbow: 2, pronate: 89, wrist: 83, deviate: 6, shrug: -8, protract: -6 },
-    legs: { flex: -4, knee: 2, ankle: -72, invert: -2, toes: -5 },
+    pelvis: { pitch: 64 },
+    lumbar: { flex: -31 },
+    thoracic: { flex: -26 },
+    neck: { flex: -9 },
+    arms: { flex: 8, abduct: 6, elbow: 2, pronate: 89, wrist: 83, deviate: 6, shrug: -7, protract: -7 },
+    legs: { flex: -14, knee: 2, ankle: -69, invert: -2, toes: -5 },
     contacts: ['palms', 'insteps'],
   },
   camera: { azimuth: 82, elevation: 5 },
@@ -16,9 +16,10 @@ export const upwardDog: Clip = {
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {
-      thoracic: { flex: -31 },
-      neck: { flex: -19 },
-      arms: { flex: 13, wrist: 81, shrug: -11 },
+      pelvis: { pitch: 65 },
+      thoracic: { flex: -29 },
+      neck: { flex: -11 },
+      arms: { flex: 6, wrist: 80, shrug: -10 },
       breath: 'inhaled',
       transitionSec: 3,
     },
