@@ -31,7 +31,7 @@ export function LevelUpOffer() {
           </Text>
         </Column>
       </Row>
-      <Row wrap>
+      <Row wrap style={styles.actions}>
         <Button label={`Move to ${LEVEL_LABELS[level]}`} compact onPress={acceptOffer} style={styles.acceptButton} />
         <Button label="Not yet" variant="secondary" compact onPress={() => runAction(dismissLevelOffer)} />
       </Row>
@@ -40,7 +40,9 @@ export function LevelUpOffer() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: 14 },
-  message: { gap: 14 },
+  // The buttons sit beside the message on a wide screen, and below it on a phone.
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14, padding: 14 },
+  message: { flexGrow: 20, flexShrink: 1, flexBasis: 300, gap: 14 },
+  actions: { flexGrow: 1, flexShrink: 1 },
   acceptButton: { flexGrow: 1 },
 });

@@ -34,12 +34,8 @@ function composeOuterPhase(
   return adjustDurations(entries, phase, budgetSec - calculateEntriesSec(entries));
 }
 
-/** Fills the time between `warmUp` and `coolDown`. Returns the whole session, or null when it misses the target length. */
-export function composeAroundMain(
-  spec: SessionSpec,
-  warmUp: SequenceEntry[],
-  coolDown: SequenceEntry[],
-): Step[] | null {
+/** Fills the time between `warmUp` and `coolDown`. Returns the whole session, or null if it misses `targetSec`. */
+export function composeMainPhase(spec: SessionSpec, warmUp: SequenceEntry[], coolDown: SequenceEntry[]): Step[] | null {
   const centerSec = spec.targetSec - ADJUSTMENT_PRECISION_SEC;
   const candidates = listCandidates(spec, 'main');
   const budgetSec = centerSec - calculateEntriesSec(warmUp) - calculateEntriesSec(coolDown);
@@ -71,7 +67,7 @@ export function composeSession(spec: SessionSpec, getExtraCost: (steps: Step[]) 
   return findBestAttempt(
     () => {
       const warmUp = composeOuterPhase(spec, 'warm_up');
-      return composeAroundMain(spec, warmUp, composeOuterPhase(spec, 'cool_down', warmUp));
+      return composeMainPhase(spec, warmUp, composeOuterPhase(spec, 'cool_down', warmUp));
     },
     (steps) =>
       listBrokenTeachingRules(steps, spec.isPriority).length +

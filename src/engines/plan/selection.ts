@@ -21,7 +21,7 @@ const BLOCK_LENGTH_PENALTY = 0.3;
 /** Above the teaching rule's half, because durations are adjusted after the selection. */
 const PRIORITY_SHARE = 0.56;
 /** Between one and two `REPEAT_PENALTY`, so the priority share justifies a second round and not a third. */
-const PRIORITY_SCORE = 26;
+const PRIORITY_DEFICIT_PENALTY = 26;
 const REPEAT_PENALTY = 16;
 /** Added when nothing in the movement's block can separate it from its repeat. */
 const ISOLATED_REPEAT_PENALTY = 6;
@@ -79,7 +79,8 @@ function scoreCandidate(
 ): number {
   const { candidate, block } = state;
   let score = state.score + block.score;
-  if (!candidate.isPriority && prioritySurplusSec < candidate.costSec * PRIORITY_SHARE) score -= PRIORITY_SCORE;
+  if (!candidate.isPriority && prioritySurplusSec < candidate.costSec * PRIORITY_SHARE)
+    score -= PRIORITY_DEFICIT_PENALTY;
   if (state.isSelected && block.movementCount < 2) score -= ISOLATED_REPEAT_PENALTY;
   if (candidate.wristSec > 0 && block.wristSec + candidate.wristSec > MAX_WRIST_RUN_SEC) score -= WRIST_LIMIT_PENALTY;
   if (candidate.costSec > remainingSec) score -= ((candidate.costSec - remainingSec) / budgetSec) * OVERRUN_PENALTY;
@@ -105,7 +106,7 @@ function recordSelection(selectedState: CandidateState, states: CandidateState[]
   }
 }
 
-/** Greedily fills `budgetSec` from the candidates of one phase. The result is unordered, and has repeats in a small pool. */
+/** Greedily fills `budgetSec` from one phase's candidates. The result is unordered, and has repeats in a small pool. */
 export function selectCandidates(input: SelectionInput): Candidate[] {
   const { candidates, budgetSec, warmUp = [], coolDown = [] } = input;
   const usedMovements = new Set([...warmUp, ...coolDown].map((entry) => entry.movement));

@@ -2,7 +2,7 @@ import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
 import type { PlanDraft, Step } from '@/types/plan';
 
-import { calculateEntriesSec, composeAroundMain, composeSession, findBestAttempt } from './composition';
+import { calculateEntriesSec, composeMainPhase, composeSession, findBestAttempt } from './composition';
 import { adjustDurations } from './durations';
 import { canFillPhases } from './pool';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
@@ -23,7 +23,7 @@ const QUICKER_TIME_SHARE = 0.5;
 const QUICKER_OUTER_PHASE_SHARE = 0.22;
 /** Exceeds every selection penalty, so another movement enters only where a hard constraint needs it. */
 const QUICKER_RETENTION_SCORE = 50;
-/** With each movement's intensity, these keep the heart of the session, so that its title and cover still fit. */
+/** With each movement's intensity, these keep the characteristic steps, so that its title and cover still fit. */
 const QUICKER_FOCUS_SCORE = 2;
 const QUICKER_COVER_SCORE = 8;
 
@@ -66,7 +66,7 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   };
 }
 
-/** Returns the plan's entries of `phase`, shortened, or null when the phase is empty or the pool no longer allows one. */
+/** Returns the plan's entries of `phase`, shortened, or null when there is none or the pool excludes one. */
 function shortenOuterPhase(plan: StandardPlan, phase: Phase, spec: SessionSpec): SequenceEntry[] | null {
   const entries: SequenceEntry[] = [];
   for (const step of plan.steps) {
@@ -96,7 +96,7 @@ function createQuickerPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   if (!warmUp || !coolDown || !canFillPhases(spec.pool)) return null;
 
   const steps = findBestAttempt(
-    () => composeAroundMain(spec, warmUp, coolDown),
+    () => composeMainPhase(spec, warmUp, coolDown),
     (attempt) => listBrokenTeachingRules(attempt, spec.isPriority).filter((rule) => rule !== 'phase_shares').length,
   );
   if (!steps) return null;
