@@ -28,7 +28,7 @@ export function enlargeText(page, fontScale) {
     }
 
     new MutationObserver(() => {
-      const elements = [...document.querySelectorAll('[style*="font-size"], input')];
+      const elements = [...document.querySelectorAll('[style*="font-size"]:not(svg *), input')];
       elements.filter((element) => !scaledElements.has(element)).forEach(scaleElement);
     }).observe(document, { childList: true, subtree: true });
   }, fontScale);

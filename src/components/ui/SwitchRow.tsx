@@ -4,6 +4,9 @@ import { LIGHT_COLORS, useTheme } from '@/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
+// react-native-web takes the color of the thumb in the on state from a prop of its own.
+const THUMB_COLORS = { thumbColor: LIGHT_COLORS.card, activeThumbColor: LIGHT_COLORS.card };
+
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
@@ -22,7 +25,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.positive }}
-          thumbColor={LIGHT_COLORS.card}
+          {...THUMB_COLORS}
           ios_backgroundColor={colors.outline}
         />
       }
