@@ -13,7 +13,7 @@ export const crescentLunge: Clip = {
     rightLeg: { flex: -33, knee: 9, ankle: 2, toes: 60 },
     contacts: ['leftSole', 'rightToes'],
   },
-  camera: { azimuth: 76, elevation: 9 },
+  camera: { azimuth: 60, elevation: 9 },
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {

@@ -13,7 +13,7 @@ export const lowLunge: Clip = {
     rightLeg: { flex: -24, knee: 54, ankle: -60, invert: -2, toes: -5 },
     contacts: ['leftSole', 'rightKnee', 'rightInstep'],
   },
-  camera: { azimuth: 72, elevation: 10 },
+  camera: { azimuth: 57, elevation: 10 },
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {

@@ -17,7 +17,7 @@ export const warrior1: Clip = {
       ['leftFingertips', 'rightFingertips'],
     ],
   },
-  camera: { azimuth: 104, elevation: 9 },
+  camera: { azimuth: 124, elevation: 9 },
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {
