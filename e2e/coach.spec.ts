@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 function getSuggestion(app) {
-  return app.page.getByRole('dialog').getByRole('button', { name: /^Preview / });
+  return app.page.getByRole('dialog').getByRole('button', { name: / min · / });
 }
 
 test('a free user gets three other options, which a relaunch does not reset', async ({ app }) => {
@@ -12,11 +12,11 @@ test('a free user gets three other options, which a relaunch does not reset', as
     await app.pressButton('Another option');
   }
   await expect(app.getText('More options tomorrow')).toBeVisible();
-  const suggestionName = await getSuggestion(app).getAttribute('aria-label');
+  const suggestionText = await getSuggestion(app).textContent();
 
   await app.restart();
   await app.pressButton(/Ask Fern/);
-  await expect(getSuggestion(app)).toHaveAccessibleName(suggestionName);
+  await expect(getSuggestion(app)).toHaveText(suggestionText);
   await app.pressButton('Another option');
   await expect(app.getHeading('Move without limits')).toBeVisible();
 });

@@ -9,6 +9,8 @@ export interface ProgramDay {
   dayNumber: number;
   title: string;
   purpose: string;
+  /** The movement whose still illustrates the day. */
+  coverMovementId: string;
   steps: Step[];
 }
 

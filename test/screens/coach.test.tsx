@@ -47,7 +47,7 @@ describe('the coach sheet', () => {
     await openCoach(await createTestDependencies({ premium: true }));
     await pressControl('Length, Any');
     await pressControl('5 min', 'radio');
-    expect(screen.getByRole('button', { name: /^Preview .+, 5 min/ })).toBeOnTheScreen();
+    expect(screen.getByText(/^5 min · /)).toBeOnTheScreen();
   });
 
   test('filters that nothing satisfies say so, and can be cleared', async () => {

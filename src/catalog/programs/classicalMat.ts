@@ -13,6 +13,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The opening',
       purpose: 'Set the rhythm with the first exercises of the classical order.',
+      coverMovementId: 'the-hundred',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -36,6 +37,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The abdominal series',
       purpose: 'Keep your curl through four exercises in a row.',
+      coverMovementId: 'single-leg-stretch',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'glute-bridge': 45 },
       main: {
         'toe-taps': 50,
@@ -60,6 +62,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Open-leg rocker',
       purpose: 'Take your rolling to long, straight legs.',
+      coverMovementId: 'open-leg-rocker',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, running: 40, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -84,6 +87,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Corkscrew and saw',
       purpose: 'Circle and twist around a steady center.',
+      coverMovementId: 'saw',
       warm_up: { 'knee-sways': 45, 'knee-fallouts': 45, 'pelvic-tilt': 45, 'glute-bridge': 45 },
       main: {
         'chest-lift': 40,
@@ -108,6 +112,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Swan and the kicks',
       purpose: 'Give the back-bending series your full attention.',
+      coverMovementId: 'swan',
       warm_up: { 'pelvic-tilt': 45, 'floor-angels': 45, 'glute-bridge': 45, 'cat-cow': 40 },
       main: {
         'chest-lift': 40,
@@ -134,6 +139,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Neck pull and shoulder bridge',
       purpose: 'Roll up without your arms, then kick from a high bridge.',
+      coverMovementId: 'shoulder-bridge',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, footwork: 45, 'glute-bridge': 45 },
       main: {
         'chest-lift': 40,
@@ -159,6 +165,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Back to basics',
       purpose: 'A lighter class to refine your breath and precision.',
+      coverMovementId: 'roll-up',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'heel-slides': 45 },
       main: {
         footwork: 45,
@@ -180,6 +187,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The side kick series',
       purpose: 'Take your side kicks from lying to kneeling.',
+      coverMovementId: 'kneeling-side-kick',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'knee-sways': 45, footwork: 45, 'glute-bridge': 45 },
       main: {
         'chest-lift': 40,
@@ -205,6 +213,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Teaser',
       purpose: 'Everything so far leads to this balance.',
+      coverMovementId: 'teaser',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,
@@ -232,6 +241,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The leg pulls',
       purpose: 'Hold a long plank, facing down and then facing up.',
+      coverMovementId: 'leg-pull-front',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45, footwork: 45, 'glute-bridge': 45 },
       main: {
         'chest-lift': 40,
@@ -259,6 +269,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Side bend',
       purpose: 'Lift into an arc on one hand.',
+      coverMovementId: 'side-bend',
       warm_up: { 'hug-a-tree': 40, 'spine-stretch-forward': 45, 'short-box-side-reach': 45, mermaid: 40 },
       main: {
         'glute-bridge': 45,
@@ -286,6 +297,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'Stretch and restore',
       purpose: 'Ease off, and make room for the last two classes.',
+      coverMovementId: 'mermaid',
       warm_up: { 'standing-twist': 40, 'standing-side-bend': 45, 'shoulder-rolls': 40, 'standing-roll-down': 50 },
       main: {
         'cat-cow': 45,
@@ -308,6 +320,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The finish',
       purpose: 'Practice the last third of the mat, through to the push-up.',
+      coverMovementId: 'push-up',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,
@@ -337,6 +350,7 @@ export const CLASSICAL_MAT: ProgramDefinition = {
     {
       title: 'The full mat',
       purpose: 'The whole class in one flow, from the hundred to the push-up.',
+      coverMovementId: 'seal',
       warm_up: {
         'knee-sways': 45,
         'pelvic-tilt': 45,

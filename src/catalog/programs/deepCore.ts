@@ -13,6 +13,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Neutral and steady',
       purpose: 'Find the pelvic position that everything else builds on.',
+      coverMovementId: 'toe-taps',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45 },
       main: {
         'heel-slides': 50,
@@ -31,6 +32,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'The curl',
       purpose: 'Lift your head and chest from your ribs, with an easy neck.',
+      coverMovementId: 'chest-lift',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45 },
       main: {
         footwork: 45,
@@ -51,6 +53,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Sides of the waist',
       purpose: 'Stay long and still while you work on your side.',
+      coverMovementId: 'side-leg-lift',
       warm_up: { 'knee-sways': 45, 'knee-fallouts': 45, 'pelvic-tilt': 45 },
       main: {
         'chest-lift': 40,
@@ -67,6 +70,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'On all fours',
       purpose: 'Hold your center against gravity, and try a first plank.',
+      coverMovementId: 'bird-dog',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45 },
       main: {
         'glute-bridge': 45,
@@ -87,6 +91,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Your back is core too',
       purpose: 'Balance the curls with strength along your spine.',
+      coverMovementId: 'dart',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'cat-cow': 40 },
       main: {
         'chest-expansion': 45,
@@ -107,6 +112,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Meet the hundred',
       purpose: 'Add breath and rhythm to the curl from day two.',
+      coverMovementId: 'the-hundred',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'heel-slides': 45 },
       main: {
         footwork: 45,
@@ -127,6 +133,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Easy does it',
       purpose: 'Keep the connection with light work and long stretches.',
+      coverMovementId: 'sphinx',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'floor-angels': 45 },
       main: {
         'heel-slides': 50,
@@ -145,6 +152,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Roll through the spine',
       purpose: 'Grow the half roll-back into a full roll-up.',
+      coverMovementId: 'roll-up',
       warm_up: { 'spine-stretch-forward': 45, 'hug-a-tree': 40, 'spine-twist': 45, 'half-roll-back': 45 },
       main: {
         'pelvic-tilt': 45,
@@ -166,6 +174,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Longer levers',
       purpose: 'Reach both arms and legs away without losing your center.',
+      coverMovementId: 'double-leg-stretch',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -188,6 +197,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Plank practice',
       purpose: 'Take your plank from forearms to hands.',
+      coverMovementId: 'high-plank',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45 },
       main: {
         'glute-bridge': 50,
@@ -212,6 +222,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Add a twist',
       purpose: 'Bring your obliques into the curl.',
+      coverMovementId: 'criss-cross',
       warm_up: { 'knee-sways': 45, 'knee-fallouts': 45, 'pelvic-tilt': 45, 'glute-bridge': 45 },
       main: {
         'single-leg-circles': 40,
@@ -234,6 +245,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Side plank',
       purpose: 'Lift the side-lying work of week one off the floor.',
+      coverMovementId: 'side-plank',
       warm_up: { 'hug-a-tree': 40, 'short-box-side-reach': 45, mermaid: 40 },
       main: {
         'spine-twist': 50,
@@ -255,6 +267,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Hips that hold',
       purpose: 'Keep your pelvis level while one leg does the work.',
+      coverMovementId: 'single-leg-bridge',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'heel-slides': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -277,6 +290,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Lengthen and breathe',
       purpose: 'A lighter day to stretch what you’ve strengthened.',
+      coverMovementId: 'standing-side-bend',
       warm_up: { 'standing-twist': 40, 'standing-side-bend': 45, 'standing-roll-down': 50 },
       main: {
         'standing-march': 50,
@@ -297,6 +311,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'The abdominal series',
       purpose: 'Link four classical exercises that you’ve learned one by one.',
+      coverMovementId: 'scissors',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -321,6 +336,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Balance on your seat',
       purpose: 'Hold a V shape, and roll in and out of balance.',
+      coverMovementId: 'boat',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'glute-bridge': 45 },
       main: {
         'toe-taps': 50,
@@ -345,6 +361,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Swim and reach',
       purpose: 'Give your back the same challenge as your front.',
+      coverMovementId: 'swimming',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45, 'glute-bridge': 45 },
       main: {
         footwork: 45,
@@ -372,6 +389,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Core on your feet',
       purpose: 'Use your center to steady you in standing work.',
+      coverMovementId: 'warrior-3',
       warm_up: {
         'weight-shifts': 40,
         'standing-twist': 40,
@@ -402,6 +420,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Planks all around',
       purpose: 'Hold steady facing down, sideways and up.',
+      coverMovementId: 'reverse-tabletop',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45, 'glute-bridge': 45 },
       main: {
         footwork: 45,
@@ -430,6 +449,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Polish the details',
       purpose: 'Go back to the basics, and feel how much has changed.',
+      coverMovementId: 'dead-bug',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'heel-slides': 45 },
       main: {
         'knee-fallouts': 50,
@@ -451,6 +471,7 @@ export const DEEP_CORE: ProgramDefinition = {
     {
       title: 'Your strongest center',
       purpose: 'Three weeks of work in one complete class.',
+      coverMovementId: 'single-leg-stretch',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,

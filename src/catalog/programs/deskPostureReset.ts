@@ -13,6 +13,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Find your line',
       purpose: 'Feel what it’s like to stack your head, ribs and hips.',
+      coverMovementId: 'upward-salute',
       warm_up: { 'shoulder-rolls': 40, mountain: 40, 'standing-twist': 40 },
       main: {
         'upward-salute': 45,
@@ -31,6 +32,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Neck and shoulders',
       purpose: 'Let go of the places that work hardest at a screen.',
+      coverMovementId: 'neck-release',
       warm_up: { 'shoulder-rolls': 45, 'upward-salute': 40 },
       main: {
         'standing-twist': 40,
@@ -49,6 +51,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Open the chest',
       purpose: 'Lengthen the front of your body, so your shoulders can settle back.',
+      coverMovementId: 'chest-opener',
       warm_up: { 'shoulder-rolls': 40, 'standing-twist': 40, 'upward-salute': 40 },
       main: {
         'chest-opener': 40,
@@ -67,6 +70,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Turn from the ribs',
       purpose: 'Bring rotation back to your upper back.',
+      coverMovementId: 'spine-twist',
       warm_up: { 'shoulder-rolls': 40, 'standing-twist': 40, 'standing-side-bend': 40 },
       main: {
         'arm-circles': 40,
@@ -83,6 +87,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Undo the chair',
       purpose: 'Stretch the front of your hips, and wake the glutes behind them.',
+      coverMovementId: 'hip-flexor-stretch',
       warm_up: { 'hip-circles': 40, 'weight-shifts': 40, 'standing-side-bend': 45 },
       main: {
         'standing-march': 50,
@@ -98,6 +103,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Support from the front',
       purpose: 'Meet the deep core that holds your new line.',
+      coverMovementId: 'dead-bug',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45 },
       main: {
         'heel-slides': 50,
@@ -116,6 +122,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'A slow unwind',
       purpose: 'Revisit the week’s openers at an easy pace.',
+      coverMovementId: 'puppy',
       warm_up: { mountain: 40, 'shoulder-rolls': 40, 'upward-salute': 40 },
       main: {
         'standing-side-bend': 45,
@@ -132,6 +139,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Wake your upper back',
       purpose: 'Start on the strength that keeps an open chest open.',
+      coverMovementId: 'dart',
       warm_up: { 'shoulder-rolls': 40, 'standing-twist': 40, 'chest-opener': 40 },
       main: {
         'arm-circles': 40,
@@ -151,6 +159,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Shoulder blades at work',
       purpose: 'Press and reach with your shoulders wide and low.',
+      coverMovementId: 'knee-push-up',
       warm_up: { 'supine-arm-press': 45, 'floor-angels': 45, 'pelvic-tilt': 45 },
       main: {
         'glute-bridge': 50,
@@ -170,6 +179,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Hinge and lift',
       purpose: 'Bend from your hips while your back stays long.',
+      coverMovementId: 'good-morning',
       warm_up: { mountain: 40, 'hip-circles': 40, 'upward-salute': 40 },
       main: {
         'heel-raises': 40,
@@ -189,6 +199,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Sit tall',
       purpose: 'Practice an upright seat that you can take back to your desk.',
+      coverMovementId: 'salute',
       warm_up: { 'neck-release': 45, 'hug-a-tree': 40, 'spine-stretch-forward': 45 },
       main: {
         salute: 40,
@@ -207,6 +218,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'The whole back line',
       purpose: 'Link your upper back, glutes and legs in one effort.',
+      coverMovementId: 'bird-dog',
       warm_up: { 'shoulder-rolls': 40, 'standing-side-bend': 45, 'standing-roll-down': 50 },
       main: {
         'arm-circles': 40,
@@ -226,6 +238,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Tall on one leg',
       purpose: 'Hold your line while your base gets smaller.',
+      coverMovementId: 'tree',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'upward-salute': 40, 'shoulder-rolls': 40 },
       main: {
         'heel-raises': 45,
@@ -244,6 +257,7 @@ export const DESK_POSTURE_RESET: ProgramDefinition = {
     {
       title: 'Stand tall all day',
       purpose: 'Open, strengthen and stack, in one session to come back to.',
+      coverMovementId: 'warrior-1',
       warm_up: { 'shoulder-rolls': 40, 'standing-twist': 40, 'chest-opener': 40, 'upward-salute': 40 },
       main: {
         'standing-roll-down': 50,

@@ -13,6 +13,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Arrive',
       purpose: 'Lie down, slow your breath, and let small movements follow it.',
+      coverMovementId: 'savasana',
       warm_up: { 'pelvic-tilt': 45, 'knee-sways': 45 },
       main: {
         'knee-fallouts': 45,
@@ -27,6 +28,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Drop your shoulders',
       purpose: 'Use the same slow breath to soften your neck and shoulders.',
+      coverMovementId: 'neck-release',
       warm_up: { 'neck-release': 45, 'hug-a-tree': 40 },
       main: {
         'spine-stretch-forward': 45,
@@ -41,6 +43,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Breath and spine',
       purpose: 'Let each breath start a wave along your back.',
+      coverMovementId: 'cat-cow',
       warm_up: { 'pelvic-tilt': 50, 'knee-sways': 50 },
       main: {
         'glute-bridge': 50,
@@ -57,6 +60,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Heavy hips',
       purpose: 'Give the weight of your hips to the floor.',
+      coverMovementId: 'figure-four-stretch',
       warm_up: { 'knee-sways': 50, 'knee-fallouts': 50 },
       main: {
         'pelvic-tilt': 60,
@@ -71,6 +75,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'From standing to still',
       purpose: 'Start on your feet, and come down one level at a time.',
+      coverMovementId: 'standing-forward-fold',
       warm_up: { mountain: 45, 'shoulder-rolls': 45, 'hip-circles': 45 },
       main: {
         'upward-salute': 50,
@@ -88,6 +93,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Tired legs',
       purpose: 'Lengthen the legs that carried you all day.',
+      coverMovementId: 'hamstring-stretch',
       warm_up: { 'ankle-pumps': 40, butterfly: 60, 'spine-stretch-forward': 50 },
       main: {
         'rock-back': 40,
@@ -103,6 +109,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Twist and let go',
       purpose: 'Turn a little further with each long exhale.',
+      coverMovementId: 'supine-twist',
       warm_up: { 'neck-release': 50, 'hug-a-tree': 50, 'spine-stretch-forward': 50 },
       main: {
         mermaid: 50,
@@ -118,6 +125,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Room to breathe',
       purpose: 'Open your ribs and chest for a slower, fuller breath.',
+      coverMovementId: 'sphinx',
       warm_up: { mountain: 50, 'shoulder-rolls': 50, 'upward-salute': 50 },
       main: {
         'standing-side-bend': 60,
@@ -135,6 +143,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Fold inward',
       purpose: 'Stay longer in quiet forward folds.',
+      coverMovementId: 'seated-forward-fold',
       warm_up: { 'weight-shifts': 50, 'shoulder-rolls': 50, 'hip-circles': 50 },
       main: {
         mountain: 50,
@@ -153,6 +162,7 @@ export const EVENING_UNWIND: ProgramDefinition = {
     {
       title: 'Your evening ritual',
       purpose: 'Your longest, slowest session, made of movements that you now know.',
+      coverMovementId: 'mermaid',
       warm_up: { 'neck-release': 60, 'hug-a-tree': 50, 'spine-stretch-forward': 60 },
       main: {
         mermaid: 60,

@@ -13,6 +13,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Find your center',
       purpose: 'Meet your deep core, and learn to move while your pelvis stays still.',
+      coverMovementId: 'toe-taps',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45 },
       main: {
         'heel-slides': 45,
@@ -29,6 +30,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'A spine that moves',
       purpose: 'Bend, arch and turn, with your new center to support you.',
+      coverMovementId: 'swan-prep',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45 },
       main: {
         'heel-slides': 45,
@@ -46,6 +48,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Hips and glutes',
       purpose: 'Build on your bridge, and wake the muscles that steady your hips.',
+      coverMovementId: 'clamshell',
       warm_up: { 'knee-sways': 45, 'knee-fallouts': 45 },
       main: {
         footwork: 50,
@@ -60,6 +63,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Stand tall',
       purpose: 'Bring your center up to standing, and try your first balance.',
+      coverMovementId: 'tree',
       warm_up: { 'shoulder-rolls': 40, 'weight-shifts': 40, 'upward-salute': 40 },
       main: {
         'heel-raises': 45,
@@ -77,6 +81,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Breathe and stretch',
       purpose: 'An easy day to let the first four settle in.',
+      coverMovementId: 'mermaid',
       warm_up: { 'neck-release': 40, 'hug-a-tree': 40, 'spine-stretch-forward': 45 },
       main: {
         mermaid: 40,
@@ -92,6 +97,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Steady from the middle',
       purpose: 'Keep your center still while your arms and legs reach further.',
+      coverMovementId: 'bird-dog',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45 },
       main: {
         'glute-bridge': 45,
@@ -109,6 +115,7 @@ export const FIRST_STEPS: ProgramDefinition = {
     {
       title: 'Your first full class',
       purpose: 'Put the whole week together, from standing down to the mat.',
+      coverMovementId: 'warrior-2',
       warm_up: { 'shoulder-rolls': 40, 'weight-shifts': 40, 'standing-side-bend': 45, 'upward-salute': 40 },
       main: {
         'good-morning': 45,

@@ -13,6 +13,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Meet your hips',
       purpose: 'Move your hips in every direction, and notice how each side feels.',
+      coverMovementId: 'hip-switches',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45 },
       main: {
         'standing-march': 45,
@@ -30,6 +31,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'The front of the hip',
       purpose: 'Lengthen your hip flexors, with your glutes to help.',
+      coverMovementId: 'low-lunge',
       warm_up: { 'pelvic-tilt': 45, 'knee-sways': 45, 'heel-slides': 45 },
       main: {
         'glute-bridge': 50,
@@ -47,6 +49,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Long hamstrings',
       purpose: 'Fold from your hips with a long back.',
+      coverMovementId: 'pyramid',
       warm_up: { 'hip-circles': 40, 'upward-salute': 40, 'standing-roll-down': 50 },
       main: {
         'leg-swings': 30,
@@ -64,6 +67,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'The outer hip',
       purpose: 'Warm your outer hips with work, then let them stretch.',
+      coverMovementId: 'figure-four-stretch',
       warm_up: { 'knee-sways': 45, 'knee-fallouts': 45, 'glute-bridge': 45 },
       main: {
         'single-leg-circles': 40,
@@ -79,6 +83,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Inner thighs',
       purpose: 'Widen your stance a little at a time.',
+      coverMovementId: 'butterfly',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45 },
       main: {
         'leg-swings': 30,
@@ -97,6 +102,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Circles and turns',
       purpose: 'Join the four directions into smooth rotation.',
+      coverMovementId: 'lunge-with-twist',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'knee-sways': 45 },
       main: {
         footwork: 45,
@@ -115,6 +121,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Rest and soften',
       purpose: 'Stay low and slow, and let the first week sink in.',
+      coverMovementId: 'happy-baby',
       warm_up: { 'ankle-pumps': 40, butterfly: 50, 'spine-stretch-forward': 45 },
       main: {
         mermaid: 45,
@@ -131,6 +138,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Deeper lunges',
       purpose: 'Take the front-of-hip stretch from your knee up to standing.',
+      coverMovementId: 'crescent-lunge',
       warm_up: { 'hip-circles': 40, 'upward-salute': 40, 'standing-side-bend': 45, 'standing-march': 45 },
       main: {
         'leg-swings': 30,
@@ -149,6 +157,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Toward the half split',
       purpose: 'Add strength to your hamstring length.',
+      coverMovementId: 'half-split',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'upward-salute': 40, 'standing-roll-down': 50 },
       main: {
         'leg-swings': 30,
@@ -168,6 +177,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Meet pigeon',
       purpose: 'Your outer hips are ready for their deepest stretch.',
+      coverMovementId: 'pigeon',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-twist': 40, 'standing-march': 45 },
       main: {
         'leg-swings': 30,
@@ -185,6 +195,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Wide and low',
       purpose: 'Build strength in a wide stance, then settle into frog.',
+      coverMovementId: 'goddess',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45, 'good-morning': 45 },
       main: {
         'leg-swings': 30,
@@ -205,6 +216,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Strong at the edges',
       purpose: 'Control the new range with your own strength.',
+      coverMovementId: 'side-kick',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'knee-sways': 45, 'glute-bridge': 45 },
       main: {
         'single-leg-circles': 40,
@@ -225,6 +237,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'Long holds',
       purpose: 'Take your time in each of the deep stretches.',
+      coverMovementId: 'frog-stretch',
       warm_up: { 'knee-sways': 60, 'knee-fallouts': 60, 'cat-cow': 40, 'rock-back': 40 },
       main: {
         puppy: 60,
@@ -244,6 +257,7 @@ export const OPEN_HIPS: ProgramDefinition = {
     {
       title: 'The full hip flow',
       purpose: 'Flow through every direction, and compare it with day one.',
+      coverMovementId: 'garland',
       warm_up: {
         'weight-shifts': 40,
         'hip-circles': 40,

@@ -13,6 +13,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Footwork',
       purpose: 'Begin where every reformer class does, and make your own resistance.',
+      coverMovementId: 'footwork',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'knee-fallouts': 45 },
       main: {
         'supine-arm-press': 45,
@@ -32,6 +33,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Arms in straps',
       purpose: 'Press and open your arms from a steady back.',
+      coverMovementId: 'hug-a-tree',
       warm_up: { 'pelvic-tilt': 45, 'floor-angels': 45, 'supine-arm-press': 45 },
       main: {
         footwork: 50,
@@ -52,6 +54,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Feet in straps',
       purpose: 'Grow the frog from day one into wide, even circles.',
+      coverMovementId: 'frog-press',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'heel-slides': 45 },
       main: {
         footwork: 50,
@@ -70,6 +73,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'The short box',
       purpose: 'Round, reach and twist from a tall seat.',
+      coverMovementId: 'short-box-side-reach',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,
@@ -91,6 +95,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'The long box',
       purpose: 'Lie face down, and pull your chest open.',
+      coverMovementId: 'pulling-straps',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45 },
       main: {
         footwork: 45,
@@ -113,6 +118,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Coordination',
       purpose: 'Join the arm press and the leg work in one rhythm.',
+      coverMovementId: 'coordination',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45 },
       main: {
         footwork: 45,
@@ -135,6 +141,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Light springs',
       purpose: 'An easy class that stretches more than it works.',
+      coverMovementId: 'mermaid',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45 },
       main: {
         'heel-slides': 50,
@@ -153,6 +160,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Rowing',
       purpose: 'Roll, reach and rise, with the short box as your base.',
+      coverMovementId: 'rowing',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'heel-slides': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,
@@ -176,6 +184,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'The kneeling series',
       purpose: 'Stay long from your knees to your head as you lean back.',
+      coverMovementId: 'thigh-stretch',
       warm_up: { 'pelvic-tilt': 45, 'supine-arm-press': 45, 'floor-angels': 45, footwork: 45 },
       main: {
         'glute-bridge': 50,
@@ -199,6 +208,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Elephant',
       purpose: 'Lift your hips high, and move from your low belly.',
+      coverMovementId: 'elephant',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, footwork: 45 },
       main: {
         running: 45,
@@ -223,6 +233,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Knee stretches',
       purpose: 'Keep your back still while your legs pick up the pace.',
+      coverMovementId: 'knee-stretches',
       warm_up: { 'pelvic-tilt': 45, 'knee-fallouts': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,
@@ -248,6 +259,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Side splits and lunges',
       purpose: 'Take the reformer’s standing work to the mat.',
+      coverMovementId: 'side-lunge',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45, 'standing-roll-down': 50 },
       main: {
         'heel-raises': 40,
@@ -271,6 +283,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'Smooth springs',
       purpose: 'Repeat the hardest series, and make every return as slow as the press.',
+      coverMovementId: 'salute',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'supine-arm-press': 45, 'heel-slides': 45 },
       main: {
         footwork: 50,
@@ -296,6 +309,7 @@ export const REFORMER_ON_THE_MAT: ProgramDefinition = {
     {
       title: 'The full reformer class',
       purpose: 'Every series, from footwork to running.',
+      coverMovementId: 'the-hundred',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'supine-arm-press': 45, footwork: 45 },
       main: {
         'glute-bridge': 45,

@@ -13,6 +13,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Feel the floor',
       purpose: 'Notice how your feet find the ground and adjust.',
+      coverMovementId: 'tandem-stance',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'hip-circles': 40 },
       main: {
         'tandem-stance': 30,
@@ -29,6 +30,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Ankles and calves',
       purpose: 'Strengthen the first joints to catch a wobble.',
+      coverMovementId: 'heel-raises',
       warm_up: { 'ankle-pumps': 40, 'weight-shifts': 40, mountain: 40 },
       main: {
         'tandem-stance': 30,
@@ -46,6 +48,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Steady hips',
       purpose: 'Build the outer hip that keeps you level on one leg.',
+      coverMovementId: 'standing-side-leg-lift',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-march': 45 },
       main: {
         'single-leg-stand': 30,
@@ -61,6 +64,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Grow a tree',
       purpose: 'Use your feet and hips together in a still balance.',
+      coverMovementId: 'tree',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'upward-salute': 40 },
       main: {
         'tandem-stance': 30,
@@ -77,6 +81,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Balance from the center',
       purpose: 'Practice close to the floor, where a wobble costs nothing.',
+      coverMovementId: 'bird-dog',
       warm_up: { 'pelvic-tilt': 45, 'heel-slides': 45, 'knee-fallouts': 45 },
       main: {
         'glute-bridge': 50,
@@ -93,6 +98,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Balance in motion',
       purpose: 'Stay steady while your free leg swings and steps.',
+      coverMovementId: 'reverse-lunge',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-twist': 40 },
       main: {
         'heel-raises': 40,
@@ -110,6 +116,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'A quiet day',
       purpose: 'Slow, simple balances and a good stretch for your legs.',
+      coverMovementId: 'triangle',
       warm_up: { mountain: 40, 'shoulder-rolls': 40, 'weight-shifts': 40 },
       main: {
         'tandem-stance': 40,
@@ -125,6 +132,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Reach out wide',
       purpose: 'Tip sideways from your standing leg, and come back.',
+      coverMovementId: 'star-balance',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45 },
       main: {
         'heel-raises': 45,
@@ -142,6 +150,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Sit low, stay steady',
       purpose: 'Bend your standing knee without losing your calm.',
+      coverMovementId: 'standing-figure-four',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'hip-circles': 40, 'standing-march': 45 },
       main: {
         'heel-raises': 40,
@@ -161,6 +170,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Tip forward',
       purpose: 'Hinge over one leg into warrior III.',
+      coverMovementId: 'warrior-3',
       warm_up: { 'weight-shifts': 40, 'hip-circles': 40, 'upward-salute': 40, 'standing-roll-down': 50 },
       main: {
         'leg-swings': 30,
@@ -179,6 +189,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Strong all around',
       purpose: 'Strengthen the core and hips behind your hardest balances.',
+      coverMovementId: 'side-plank',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'heel-slides': 45, 'glute-bridge': 45 },
       main: {
         'single-leg-circles': 40,
@@ -199,6 +210,7 @@ export const STEADY_ON_YOUR_FEET: ProgramDefinition = {
     {
       title: 'Sure-footed',
       purpose: 'Flow through every balance that you’ve learned.',
+      coverMovementId: 'tiptoe-squat',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'hip-circles': 40, 'standing-side-bend': 45, 'upward-salute': 40 },
       main: {
         'heel-raises': 40,

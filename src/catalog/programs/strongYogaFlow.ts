@@ -12,6 +12,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Warrior foundations',
       purpose: 'Build the strong legs that every later pose stands on.',
+      coverMovementId: 'warrior-2',
       warm_up: { mountain: 40, 'upward-salute': 40, 'standing-side-bend': 45, 'standing-forward-fold': 40 },
       main: {
         'good-morning': 45,
@@ -33,6 +34,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Chaturanga',
       purpose: 'Lower with control, and open into upward dog.',
+      coverMovementId: 'chaturanga',
       warm_up: { 'shoulder-rolls': 40, 'upward-salute': 40, 'arm-circles': 40, 'standing-roll-down': 50 },
       main: {
         'standing-forward-fold': 45,
@@ -56,6 +58,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Eagle',
       purpose: 'Wrap and sit low on one leg.',
+      coverMovementId: 'eagle',
       warm_up: { mountain: 40, 'weight-shifts': 40, 'shoulder-rolls': 40, 'hip-circles': 40, 'arm-circles': 40 },
       main: {
         'heel-raises': 40,
@@ -78,6 +81,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Half moon',
       purpose: 'Grow triangle into a wide, open balance.',
+      coverMovementId: 'half-moon',
       warm_up: { mountain: 40, 'hip-circles': 40, 'standing-side-bend': 45, 'leg-swings': 30 },
       main: {
         'upward-salute': 40,
@@ -99,6 +103,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Slow flow',
       purpose: 'A lower, quieter practice between the peaks.',
+      coverMovementId: 'pigeon',
       warm_up: { butterfly: 50, 'neck-release': 45, 'cat-cow': 40, 'rock-back': 40 },
       main: {
         puppy: 45,
@@ -116,6 +121,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Long legs',
       purpose: 'Reach one leg behind you, and then in front.',
+      coverMovementId: 'standing-leg-extension',
       warm_up: {
         'weight-shifts': 40,
         'hip-circles': 40,
@@ -145,6 +151,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Camel',
       purpose: 'Open your thighs and chest for a kneeling backbend.',
+      coverMovementId: 'camel',
       warm_up: {
         'shoulder-rolls': 40,
         'chest-opener': 40,
@@ -176,6 +183,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Bow',
       purpose: 'Hold your feet, and let your legs lift your chest.',
+      coverMovementId: 'bow',
       warm_up: { 'knee-sways': 45, 'pelvic-tilt': 45, 'floor-angels': 45, 'glute-bridge': 45, 'cat-cow': 40 },
       main: {
         puppy: 45,
@@ -200,6 +208,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'Dancer',
       purpose: 'Take the shape of bow, and stand it up on one leg.',
+      coverMovementId: 'dancer',
       warm_up: { mountain: 40, 'shoulder-rolls': 40, 'chest-opener': 40, 'hip-circles': 40, 'upward-salute': 40 },
       main: {
         'leg-swings': 30,
@@ -223,6 +232,7 @@ export const STRONG_YOGA_FLOW: ProgramDefinition = {
     {
       title: 'The full flow',
       purpose: 'Visit each peak pose in one long practice.',
+      coverMovementId: 'upward-dog',
       warm_up: {
         mountain: 40,
         'shoulder-rolls': 40,

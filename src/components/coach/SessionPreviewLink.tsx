@@ -8,22 +8,20 @@ import { HighlightStills } from './HighlightStills';
 
 /** A coach plan's stills, title and summary. A press opens its steps. */
 export function SessionPreviewLink({ plan, onOpen }: { plan: SessionPlan; onOpen?(): void }) {
-  const description = describeSession(plan);
-
   function openPreview() {
     onOpen?.();
     router.navigate(`/plans/${plan.id}`);
   }
 
   return (
-    <Touchable aria-label={`Preview ${plan.title}, ${description}`} onPress={openPreview}>
+    <Touchable accessibilityHint="Shows the steps" onPress={openPreview}>
       <Column>
         <HighlightStills steps={plan.steps} />
         <Row>
           <Column fill gap="none">
             <Text variant="heading">{plan.title}</Text>
             <Text variant="small" color="textSecondary">
-              {description}
+              {describeSession(plan)}
             </Text>
           </Column>
           <Icon name="chevron-right" color="outline" />

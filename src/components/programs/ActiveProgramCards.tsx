@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MovementStill } from '@/components/movements/MovementStill';
 import { Card, Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { estimateMinutes } from '@/engines/plan';
-import { getDayCoverMovementId, type ProgramStatus } from '@/engines/programs';
+import type { ProgramStatus } from '@/engines/programs';
 import { useQuery } from '@/hooks/useQuery';
 import { useStartRun } from '@/hooks/useStartRun';
 import { loadPrograms } from '@/usecases/programs/loadPrograms';
@@ -24,16 +24,12 @@ export function ActiveProgramCards() {
 
 function ActiveProgramCard({ program, currentDay, isLocked }: ProgramStatus) {
   const startSession = useStartRun();
-  const { dayNumber, title, steps } = currentDay;
+  const { dayNumber, title, coverMovementId, steps } = currentDay;
   return (
     <Card padding="sm">
       <Row>
         <Touchable onPress={() => openProgram(program)} style={styles.link}>
-          <MovementStill
-            movementId={getDayCoverMovementId(program, currentDay)}
-            width={STILL_WIDTH}
-            style={styles.still}
-          />
+          <MovementStill movementId={coverMovementId} width={STILL_WIDTH} style={styles.still} />
           <Column fill gap="none">
             <Text variant="caption" color="accent">
               {program.name}

@@ -2,7 +2,7 @@ import { MovementStill } from '@/components/movements/MovementStill';
 import { STEP_STILL_WIDTH } from '@/components/steps/StepRow';
 import { Button, Column, Icon, ListGroup, ListRow, Row, Text } from '@/components/ui';
 import { estimateMinutes } from '@/engines/plan';
-import { getDayCoverMovementId, getDayState, type ProgramDayState, type ProgramStatus } from '@/engines/programs';
+import { getDayState, type ProgramDayState, type ProgramStatus } from '@/engines/programs';
 import type { ProgramDay } from '@/types/program';
 import { formatNumber } from '@/utils/format';
 
@@ -41,9 +41,7 @@ export function ProgramDayList({ status, onSelect, onRestart }: ProgramDayListPr
           return (
             <ListRow
               key={day.dayNumber}
-              leading={
-                <MovementStill movementId={getDayCoverMovementId(status.program, day)} width={STEP_STILL_WIDTH} />
-              }
+              leading={<MovementStill movementId={day.coverMovementId} width={STEP_STILL_WIDTH} />}
               title={day.title}
               description={details.filter(Boolean).join(' · ')}
               trailing={STATE_ICONS[dayState]}

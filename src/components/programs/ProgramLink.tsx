@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LEVEL_LABELS } from '@/catalog/labels';
 import { MovementStill } from '@/components/movements/MovementStill';
@@ -10,15 +10,14 @@ import { openProgram } from './openProgram';
 
 const ROW_STILL_WIDTH = 104;
 
-function describeLink(status: ProgramStatus): string {
-  const { program, isLocked } = status;
-  const parts = [program.name, LEVEL_LABELS[program.level], describeProgramLength(program), describeProgress(status)];
-  return [...parts, isLocked && 'Premium'].filter(Boolean).join(', ');
-}
-
 function StatusIcon({ status }: { status: ProgramStatus }) {
   if (status.state === 'completed') return <Icon name="check-circle" color="positive" />;
-  return status.isLocked ? <Icon name="lock-outline" color="accent" /> : <Icon name="chevron-right" color="outline" />;
+  if (!status.isLocked) return <Icon name="chevron-right" color="outline" />;
+  return (
+    <View role="img" aria-label="Premium">
+      <Icon name="lock-outline" color="accent" />
+    </View>
+  );
 }
 
 function ProgramSummary({ status }: { status: ProgramStatus }) {
@@ -41,7 +40,7 @@ function ProgramSummary({ status }: { status: ProgramStatus }) {
 
 export function ProgramRow({ status }: { status: ProgramStatus }) {
   return (
-    <Touchable aria-label={describeLink(status)} onPress={() => openProgram(status.program)}>
+    <Touchable onPress={() => openProgram(status.program)}>
       <Row style={styles.row}>
         <MovementStill movementId={status.program.coverMovementId} width={ROW_STILL_WIDTH} style={styles.rowStill} />
         <ProgramSummary status={status} />
@@ -53,12 +52,7 @@ export function ProgramRow({ status }: { status: ProgramStatus }) {
 /** The form of `ProgramRow` for a grid. */
 export function ProgramTile({ status }: { status: ProgramStatus }) {
   return (
-    <Card
-      padding="none"
-      aria-label={describeLink(status)}
-      onPress={() => openProgram(status.program)}
-      style={styles.tile}
-    >
+    <Card padding="none" onPress={() => openProgram(status.program)} style={styles.tile}>
       <MovementStill movementId={status.program.coverMovementId} style={styles.tileStill} />
       <Row style={styles.tileText}>
         <ProgramSummary status={status} />

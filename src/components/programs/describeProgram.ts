@@ -8,7 +8,8 @@ import { formatCount, formatNumber } from '@/utils/format';
 /** Returns "14 days · 12–18 min". */
 export function describeProgramLength({ days }: Program): string {
   const minutes = days.map((day) => estimateMinutes(day.steps));
-  return `${formatCount(days.length, 'day')} · ${formatNumber(Math.min(...minutes))}–${formatNumber(Math.max(...minutes))} min`;
+  const minutesRange = `${formatNumber(Math.min(...minutes))}–${formatNumber(Math.max(...minutes))}`;
+  return `${formatCount(days.length, 'day')} · ${minutesRange} min`;
 }
 
 /** Returns "Day 3 of 7". */

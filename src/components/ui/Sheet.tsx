@@ -86,7 +86,7 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
           <IconButton icon="close" label="Close" variant="plain" color="textSecondary" onPress={onClose} />
         </Row>
         {scrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (

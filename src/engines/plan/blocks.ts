@@ -7,7 +7,7 @@ import { isFloorStandingChange } from './timing';
 /** A block with fewer movements is too monotonous to repeat on its own. */
 const MIN_ROUND_LENGTH = 3;
 
-/** The selected candidates of one phase that share a body position. A repeated candidate is listed once for each use. */
+/** The selected candidates of one phase that share a body position, each listed once for each use. */
 export interface Block {
   position: Position;
   candidates: Candidate[];

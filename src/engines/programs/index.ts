@@ -1,3 +1,2 @@
-export { getDayCoverMovementId } from './dayCover';
 export { getDayState, getProgramStatus, type ProgramDayState, type ProgramStatus } from './programStatus';
 export { isAboveLevel, recommendProgram } from './recommendation';

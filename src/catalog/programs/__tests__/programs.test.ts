@@ -68,6 +68,10 @@ describe.each(PROGRAMS)('$id', (program) => {
     expect(lastIds.filter((id) => taughtIds.includes(id)).length / lastIds.length).toBeGreaterThan(0.8);
   });
 
+  test('each day’s cover shows one of its movements', () => {
+    expect(program.days.filter((day) => !listMovementIds(day.steps).includes(day.coverMovementId))).toEqual([]);
+  });
+
   test('the cover shows a movement of the program', () => {
     expect(listMovementIds(program.days.flatMap((day) => day.steps))).toContain(program.coverMovementId);
   });

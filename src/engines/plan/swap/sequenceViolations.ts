@@ -4,7 +4,7 @@ import type { Step } from '@/types/plan';
 import { isFinalRelaxation } from '../repertoire';
 import { loadsWrists, MAX_WRIST_RUN_SEC } from '../stepRules';
 
-/** Returns the steps that repeat their predecessor, exceed the wrist limit, or are a final relaxation before the end. */
+/** Returns the steps that repeat their predecessor, exceed the wrist limit, or are an early final relaxation. */
 export function listViolatingSteps(steps: readonly Step[]): Step[] {
   let wristRunSec = 0;
   return steps.filter((step, index) => {
