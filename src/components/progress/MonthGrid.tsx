@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   disc: {
-    width: '100%',
+    width: '90%',
     maxWidth: 38,
     aspectRatio: 1,
     alignItems: 'center',
