@@ -1,6 +1,6 @@
-import { legsVertical } from './poses';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
+import { legsVertical } from './poses';
 
 const legsLeft: Pose = {
   pelvis: { turn: 14 },
@@ -16,7 +16,7 @@ const legsRight = mirrorPose(legsVertical, legsLeft);
 export const corkscrew: Clip = {
   id: 'corkscrew',
   base: legsVertical,
-  camera: { azimuth: 46, elevation: 20 },
+  camera: { azimuth: 54, elevation: 22 },
   posterSec: 2.65,
   keyframes: [
     { breath: 'exhaled', holdSec: 0.25, transitionSec: 1 },

@@ -1,7 +1,7 @@
-import { proneLegsTogether } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
+import { proneLegsTogether } from './poses';
 
 const handsOnBack = extendPose(proneLegsTogether, {
   arms: { flex: -11, abduct: 41, rotate: -88, elbow: 102, pronate: 5, wrist: -13, fingers: 15 },
@@ -36,6 +36,7 @@ const facingRight = mirrorPose(handsOnBack, facingLeft);
 const kickFacingRight = mirrorPose(handsOnBack, kickFacingLeft);
 const reboundFacingRight = mirrorPose(handsOnBack, reboundFacingLeft);
 
+/** The knees hover during the kicks, because a deeply bent knee in contact sinks into the mat. */
 export const doubleLegKick: Clip = {
   id: 'double-leg-kick',
   base: handsOnBack,

@@ -1,6 +1,6 @@
-import { longSit } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
+import { longSit } from './poses';
 
 const balanced = extendPose(longSit, {
   pelvis: { pitch: -49 },
@@ -16,31 +16,28 @@ const balanced = extendPose(longSit, {
   ],
 });
 const onLowerBack: Pose = {
-  pelvis: { pitch: -105 },
-  lumbar: { flex: 24 },
-  thoracic: { flex: 19 },
-  neck: { flex: 38 },
-  arms: { flex: 79 },
-  legs: { flex: 86 },
-  contacts: ['pelvis', 'midBack'],
+  pelvis: { pitch: -109 },
+  lumbar: { flex: 46 },
+  thoracic: { flex: 12 },
+  neck: { flex: 36 },
+  arms: { flex: 81 },
+  legs: { flex: 71 },
+  contacts: ['pelvis', 'lowerBack'],
 };
-const onShoulderBlades = extendPose(onLowerBack, {
-  pelvis: { pitch: -136 },
-  lumbar: { flex: 28 },
-  thoracic: { flex: 30 },
-  arms: { flex: 89 },
-  legs: { flex: 80 },
-  contacts: ['midBack'],
-});
+const onMidBack = extendPose(onLowerBack, { pelvis: { pitch: -123 }, contacts: ['lowerBack', 'midBack'] });
+const onShoulderBlades = extendPose(onLowerBack, { pelvis: { pitch: -140 }, contacts: ['midBack', 'upperBack'] });
 
 export const openLegRocker: Clip = {
   id: 'open-leg-rocker',
   base: balanced,
-  camera: { azimuth: 58, elevation: 12 },
+  camera: { azimuth: 60, elevation: 12 },
+  posterSec: 1.74,
   keyframes: [
     { breath: 'exhaled', holdSec: 1.2, transitionSec: 1.2 },
-    { ...onLowerBack, transitionSec: 0.65 },
-    { ...onShoulderBlades, breath: 'inhaled', transitionSec: 0.65 },
+    { ...onLowerBack, transitionSec: 0.16 },
+    { ...onMidBack, transitionSec: 0.5 },
+    { ...onShoulderBlades, breath: 'inhaled', transitionSec: 0.5 },
+    { ...onMidBack, transitionSec: 0.16 },
     { ...onLowerBack, transitionSec: 1.2 },
   ],
 };

@@ -29,6 +29,7 @@ const tucked: Pose = {
   legs: { flex: 34 },
 };
 
+/** The hands rest on the ribs so that the near arm does not hide the lumbar arch. */
 export const pelvicTilt: Clip = {
   id: 'pelvic-tilt',
   base: handsOnRibs,

@@ -1,7 +1,7 @@
-import { longSit } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
+import { longSit } from './poses';
 
 const armsWide = extendPose(longSit, {
   arms: { flex: 73, abduct: 82, rotate: -60, pronate: 13 },
@@ -14,8 +14,8 @@ const reachingLeft: Pose = {
   thoracic: { flex: 26, bend: 14, twist: 44 },
   neck: { flex: 14, twist: 22 },
   leftArm: { flex: -5, abduct: 52 },
-  rightArm: { flex: 147, abduct: 29, rotate: -57, pronate: 59 },
-  legs: { flex: 100 },
+  rightArm: { flex: 146, abduct: 18, rotate: -58, pronate: 60 },
+  legs: { flex: 101 },
 };
 const turnedRight = mirrorPose(armsWide, turnedLeft);
 const reachingRight = mirrorPose(armsWide, reachingLeft);
@@ -24,7 +24,7 @@ export const saw: Clip = {
   id: 'saw',
   base: armsWide,
   camera: { azimuth: 38, elevation: 18 },
-  posterSec: 2.15,
+  posterSec: 6.45,
   keyframes: [
     { transitionSec: 0.7 },
     { ...turnedLeft, breath: 'inhaled', transitionSec: 1.2 },

@@ -21,8 +21,8 @@ const rebound = extendPose(front, { leftLeg: { flex: 69 } });
 export const sideKick: Clip = {
   id: 'side-kick',
   base: legsLong,
-  camera: { azimuth: 96, elevation: 36 },
-  posterSec: 1.8,
+  camera: { azimuth: 86, elevation: 36 },
+  posterSec: 1.5,
   keyframes: [
     { ...back, breath: 'exhaled', holdSec: 0.3, transitionSec: 1.5 },
     { ...front, transitionSec: 0.3 },

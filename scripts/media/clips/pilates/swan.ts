@@ -3,27 +3,26 @@ import type { Clip, Pose } from '../../rig/format';
 import { prone } from '../basePoses';
 
 const handsByShoulders = extendPose(prone, {
-  pelvis: { pitch: 86 },
+  pelvis: { pitch: 85 },
   neck: { flex: -6 },
-  arms: { flex: -6, abduct: 33, rotate: 39, elbow: 142, pronate: 44, wrist: 26 },
-  legs: { abduct: 3, ankle: -61, toes: -5 },
+  arms: { flex: 10, abduct: 44, rotate: 38, elbow: 142, pronate: 40, wrist: 9 },
+  legs: { flex: -1, abduct: 5, toes: -6 },
   contacts: ['chest', 'pelvis', 'knees', 'insteps', 'palms'],
 });
 const chestLifted: Pose = {
-  pelvis: { pitch: 82 },
+  pelvis: { pitch: 83 },
   lumbar: { flex: -12 },
   thoracic: { flex: -20 },
   neck: { flex: -10 },
-  arms: { rotate: 10, elbow: 115, pronate: 59, wrist: 24 },
-  legs: { flex: -4 },
+  arms: { flex: 5, abduct: 42, rotate: 5, elbow: 117, pronate: 55, wrist: 17 },
+  legs: { flex: -2 },
   contacts: ['pelvis', 'knees', 'insteps', 'palms'],
 };
 const pressedUp = extendPose(chestLifted, {
-  pelvis: { pitch: 63 },
-  lumbar: { flex: -21 },
-  thoracic: { flex: -21 },
-  arms: { flex: 9, abduct: 31, rotate: -20, elbow: 66, pronate: 58, wrist: 37 },
-  legs: { flex: -23 },
+  pelvis: { pitch: 55 },
+  lumbar: { flex: -22 },
+  arms: { flex: 39, abduct: 26, rotate: -79, elbow: 24, pronate: 23, wrist: 55, deviate: 8 },
+  legs: { flex: -31 },
   contacts: ['thighs', 'knees', 'insteps', 'palms'],
 });
 

@@ -12,25 +12,25 @@ const hovering = extendPose(prone, {
   contacts: ['pelvis'],
 });
 const leftArmHigh: Pose = {
-  leftArm: { flex: 172 },
+  leftArm: { flex: 174 },
   rightArm: { flex: 148 },
-  leftLeg: { flex: -4 },
-  rightLeg: { flex: -17 },
+  leftLeg: { flex: -3 },
+  rightLeg: { flex: -19 },
 };
 const rightArmHigh = mirrorPose(hovering, leftArmHigh);
 
 export const swimming: Clip = {
   id: 'swimming',
   base: hovering,
-  camera: { azimuth: 72, elevation: 15 },
+  camera: { azimuth: 80, elevation: 8 },
   keyframes: [
-    { ...leftArmHigh, breath: 'exhaled', transitionSec: 0.56 },
-    { ...rightArmHigh, transitionSec: 0.56 },
-    { ...leftArmHigh, transitionSec: 0.56 },
-    { ...rightArmHigh, transitionSec: 0.56 },
-    { ...leftArmHigh, breath: 'inhaled', transitionSec: 0.56 },
-    { ...rightArmHigh, transitionSec: 0.56 },
-    { ...leftArmHigh, transitionSec: 0.56 },
-    { ...rightArmHigh, transitionSec: 0.56 },
+    { ...leftArmHigh, breath: 'exhaled', transitionSec: 0.6 },
+    { ...rightArmHigh, transitionSec: 0.6 },
+    { ...leftArmHigh, transitionSec: 0.6 },
+    { ...rightArmHigh, transitionSec: 0.6 },
+    { ...leftArmHigh, breath: 'inhaled', transitionSec: 0.6 },
+    { ...rightArmHigh, transitionSec: 0.6 },
+    { ...leftArmHigh, transitionSec: 0.6 },
+    { ...rightArmHigh, transitionSec: 0.6 },
   ],
 };

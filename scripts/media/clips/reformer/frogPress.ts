@@ -12,7 +12,7 @@ const pressed: Pose = { legs: { flex: 48, abduct: -4, rotate: 32, knee: 0 } };
 export const frogPress: Clip = {
   id: 'frog-press',
   base: kneesOpen,
-  camera: { azimuth: 36, elevation: 26 },
+  camera: { azimuth: 62, elevation: 34 },
   keyframes: [
     { breath: 'inhaled', holdSec: 0.3, transitionSec: 0.8 },
     { ...halfPressed, transitionSec: 0.9 },

@@ -17,7 +17,7 @@ export const pullingStraps: Clip = {
   id: 'pulling-straps',
   base: armsWide,
   camera: { azimuth: 52, elevation: 26 },
-  posterSec: 1.26,
+  posterSec: 1.6,
   keyframes: [
     { breath: 'exhaled', holdSec: 0.5, transitionSec: 1.9 },
     { ...pulled, breath: 'inhaled', holdSec: 0.9, transitionSec: 1.9 },

@@ -24,7 +24,7 @@ const folded: Pose = {
   arms: { flex: -32, abduct: 12, rotate: -50, elbow: 3, pronate: 40, fingers: 4 },
   legs: { flex: 88 },
 };
-const circling = extendPose(folded, { arms: { flex: 60, abduct: 78, rotate: -55, pronate: 60 } });
+const circling = extendPose(folded, { arms: { flex: 70, abduct: 86, rotate: -65, pronate: 60 } });
 const reachingForward = extendPose(folded, { arms: { flex: 146, abduct: 8, rotate: -20, pronate: 65 } });
 
 export const rowing: Clip = {

@@ -48,7 +48,7 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
     defaultSec: 40,
     metPerMin: 2.8,
     guidance:
-      'Sweep your top leg forward and back at hip height while your trunk stays still. It tones your hips and tests your balance.',
+      'Sweep your top leg forward and back at hip height while your trunk stays still. It strengthens your hips and tests your balance.',
     setupCue: 'Lie on your side, legs long and slightly forward.',
     instructions: [
       'Lie on your right side with your head on your arm and your legs long, angled a little forward.',
