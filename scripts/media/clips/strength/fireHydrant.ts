@@ -15,7 +15,7 @@ const kneeOut: Pose = { leftLeg: { flex: 84, abduct: 70, rotate: -4, knee: 92 } 
 export const fireHydrant: Clip = {
   id: 'fire-hydrant',
   base: kneeHovering,
-  camera: { azimuth: 30, elevation: 15 },
+  camera: { azimuth: 12, elevation: 22 },
   posterSec: 1.7,
   keyframes: [
     { holdSec: 0.2, transitionSec: 1.5, breath: 'inhaled' },
