@@ -37,8 +37,7 @@ export async function withGeneratedProject(task: (project: GeneratedProject) => 
 
 function copyProjectInputs(directory: string): void {
   for (const relativePath of COPIED_PATHS) {
-    const sourcePath = path.join(PROJECT_ROOT, relativePath);
-    if (fs.existsSync(sourcePath)) fs.cpSync(sourcePath, path.join(directory, relativePath), { recursive: true });
+    fs.cpSync(path.join(PROJECT_ROOT, relativePath), path.join(directory, relativePath), { recursive: true });
   }
   for (const relativePath of LINKED_PATHS) {
     fs.symlinkSync(path.join(PROJECT_ROOT, relativePath), path.join(directory, relativePath), 'junction');

@@ -26,6 +26,12 @@ export const APP_CHECKS: ProjectChecks = {
     assert.equal(activity.$['android:screenOrientation'], 'unspecified');
   },
 
+  'iOS uses the scene life cycle, without which an Xcode 27 build crashes at launch'(project) {
+    const { UIApplicationSceneManifest } = readPropertyList(project, INFO_PLIST_PATH);
+    assert.match(JSON.stringify(UIApplicationSceneManifest ?? null), /"UISceneDelegateClassName"/);
+    assert.match(project.readFile('ios/Sorrel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  },
+
   'iOS follows the system appearance'(project) {
     assert.equal(readPropertyList(project, INFO_PLIST_PATH).UIUserInterfaceStyle, 'Automatic');
   },

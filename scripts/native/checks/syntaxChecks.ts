@@ -27,7 +27,7 @@ async function assertSourcesParse(project: GeneratedProject, language: NativeLan
 }
 
 function listSourcePaths(project: GeneratedProject, extension: string): string[] {
-  return SOURCE_DIRECTORIES.filter(project.hasFile).flatMap((directory) =>
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
     fs
       .readdirSync(path.join(project.directory, directory), { recursive: true, encoding: 'utf8' })
       .filter((relativePath) => relativePath.endsWith(extension) && !relativePath.includes('.build'))
