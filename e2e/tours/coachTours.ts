@@ -35,7 +35,7 @@ export async function tourFreeCoachAndPrograms(app, visitScreen) {
   await app.restart({ path: '/programs' });
   await expect(app.getButton('See the program')).toBeVisible();
   await visitScreen('programs-free');
-  await app.pressButton(/^Open hips/);
+  await app.pressButton(/Open hips/);
   await expect(app.getButton('Unlock with Premium')).toBeVisible();
   await visitScreen('program-locked');
 }

@@ -38,7 +38,7 @@ export async function tourProgramProgress(app, visitScreen) {
 export async function tourProgramStart(app, visitScreen) {
   await app.launchOnboarded({ premium: true });
   await app.openTab('Programs');
-  await app.pressButton(/^Deep core/);
+  await app.pressButton(/Deep core/);
   await app.pressButton('Start day 1');
   await visitScreen('program-above-level');
   await app.pressButton('Not now');
