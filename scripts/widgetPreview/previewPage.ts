@@ -12,6 +12,7 @@ const EXAMPLE_CONTENT: DayContent = {
   title: 'Open hips, long spine',
   detail: '20 min · 24 steps',
   streakLabel: '4-day streak',
+  shortStreakLabel: '4 days',
   weekDays: listDatesFrom('2027-01-04', WEEK_STATES.length).map((date, index) => ({
     date,
     initial: 'MTWTFSS'[index],

@@ -14,6 +14,8 @@ interface DaySummary {
 export interface DayContent extends DaySummary {
   /** Null when `kind` is `welcome` or `outdated`. */
   streakLabel: string | null;
+  /** Replaces `streakLabel` where that does not fit. iOS shrinks the text instead. Null without a streak. */
+  shortStreakLabel: string | null;
   /** Monday to Sunday. Empty when `streakLabel` is null. */
   weekDays: (WeekDay & { initial: string })[];
   accessibilityLabel: string;
@@ -37,6 +39,7 @@ export function getDayContent(snapshotJson: string | undefined, date: LocalDate)
   return {
     ...summary,
     streakLabel,
+    shortStreakLabel: day.streak === 0 ? null : formatCount(day.streak, 'day'),
     weekDays: listWeekDays(snapshot, date).map((weekDay) => ({
       ...weekDay,
       initial: formatDate(weekDay.date, 'weekdayInitial'),
@@ -58,6 +61,7 @@ function createPromptContent(summary: DaySummary): DayContent {
   return {
     ...summary,
     streakLabel: null,
+    shortStreakLabel: null,
     weekDays: [],
     accessibilityLabel: `Sorrel. ${summary.title}. ${summary.detail}`,
   };

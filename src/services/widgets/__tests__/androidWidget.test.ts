@@ -101,6 +101,21 @@ describe('with Monday’s session done and the app closed', () => {
   });
 });
 
+it.each([
+  [0, SMALLEST, 'A fresh start'],
+  [99, SMALLEST, '99-day streak'],
+  [365, SMALLEST, '365 days'],
+  [1825, SMALLEST, '1,825 days'],
+  [1825, TALL, '1,825 days'],
+  [1825, SQUARE, '1,825-day streak'],
+  [1825, WIDE, '1,825-day streak'],
+])('fits a streak of %i at %j as "%s"', async (streak, size, expectedLabel) => {
+  const snapshot = createExampleSnapshot();
+  await widgetService.publishSnapshot({ ...snapshot, days: [{ ...snapshot.days[0], streak }] });
+
+  expect(listTexts((await runHeadlessTask('2027-01-04', size)).light).at(-1)).toBe(expectedLabel);
+});
+
 it('asks to adjust a profile that leaves no plan', async () => {
   await widgetService.publishSnapshot(createExampleSnapshot({ plans: [] }));
 

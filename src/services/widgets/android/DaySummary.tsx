@@ -17,7 +17,7 @@ interface DaySummaryProps {
 
 /** The title and the detail, with the week and the streak below them when the widget has no card. */
 export function DaySummary({ content, layout, colors }: DaySummaryProps) {
-  const { streakLabel } = content;
+  const streakLabel = selectStreakLabel(content, layout.maxStreakLabelLength);
 
   return (
     <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>
@@ -56,4 +56,9 @@ export function DaySummary({ content, layout, colors }: DaySummaryProps) {
       )}
     </FlexWidget>
   );
+}
+
+function selectStreakLabel({ streakLabel, shortStreakLabel }: DayContent, maxLength: number): string | null {
+  if (streakLabel === null || streakLabel.length <= maxLength) return streakLabel;
+  return shortStreakLabel ?? streakLabel;
 }

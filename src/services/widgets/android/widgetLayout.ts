@@ -15,6 +15,8 @@ export interface WidgetLayout {
   hasWeekBelow: boolean;
   columnWidth: number;
   captionSize: number;
+  /** The number of characters that fit beside the leaf when the streak is in the column. */
+  maxStreakLabelLength: number;
   titleSize: number;
   titleLineHeight: number;
 }
@@ -23,6 +25,7 @@ export const CARD_WIDTH = 148;
 export const CARD_GAP = 10;
 /** Includes the gap below the strip. */
 export const WEEK_STRIP_HEIGHT = 45;
+export const STREAK_ICON_GAP = 3;
 export const MAX_TITLE_LINE_COUNT = 3;
 
 const MIN_WIDTH_WITH_CARD = 296;
@@ -40,6 +43,8 @@ const CAPTION_SIZE = 12;
 const MIN_CAPTION_SIZE = 10.5;
 /** In multiples of the caption's size. "30 min · 40 steps" has this width. */
 const CAPTION_COLUMN_EM = 8.5;
+/** The average character width of "4,000-day streak", rounded up. */
+const STREAK_CHARACTER_EM = 0.55;
 const CAPTION_LINE_EM = 1.45;
 /** A caption takes at most this share of the text's height, so that large text leaves room for the title. */
 const MAX_CAPTION_HEIGHT_SHARE = 0.11;
@@ -60,6 +65,7 @@ export function calculateWidgetLayout({ width, height, fontScale }: WidgetFrame)
     MIN_CAPTION_SIZE,
     Math.min(CAPTION_SIZE * fontScale, columnWidth / CAPTION_COLUMN_EM, textHeight * MAX_CAPTION_HEIGHT_SHARE),
   );
+  const streakTextWidth = columnWidth - captionSize - STREAK_ICON_GAP;
   // Below the title are the detail and the streak, or a detail of two lines.
   const captionLineCount = hasHeading ? 3 : 2;
   const titleHeight = textHeight - captionLineCount * captionSize * CAPTION_LINE_EM;
@@ -73,6 +79,7 @@ export function calculateWidgetLayout({ width, height, fontScale }: WidgetFrame)
     hasWeekBelow,
     columnWidth,
     captionSize,
+    maxStreakLabelLength: Math.floor(streakTextWidth / (captionSize * STREAK_CHARACTER_EM)),
     titleSize,
     titleLineHeight: titleSize * TITLE_LINE_EM,
   };
