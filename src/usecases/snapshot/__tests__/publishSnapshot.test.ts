@@ -1,3 +1,5 @@
+import { deflateRawSync } from 'node:zlib';
+
 import { selectPlanVariant } from '@/usecases/plans/selectPlanVariant';
 import { savePreferences } from '@/usecases/profile/savePreferences';
 import { loadToday } from '@/usecases/today/loadToday';
@@ -6,8 +8,8 @@ import { createWatchCompletion } from '../../../../dev/fakeWatchService';
 import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
 import { clearWidgetsAndWatch, publishSnapshot } from '../publishSnapshot';
 
-/** The reported limit of a WatchConnectivity application context. */
-const MAX_CONTEXT_BYTE_COUNT = 262_144;
+/** A sixteenth of the reported limit of a WatchConnectivity application context. */
+const MAX_COMPRESSED_BYTE_COUNT = 16_384;
 
 async function publishAndRead(dependencies) {
   await publishSnapshot(dependencies);
@@ -90,8 +92,8 @@ describe('publishSnapshot', () => {
 
     const snapshot = await publishAndRead(await createTestDependencies({ premium: true, preferences }));
 
-    // A property list stores a string with any non-ASCII character as UTF-16.
-    expect(Buffer.byteLength(JSON.stringify(snapshot), 'utf16le')).toBeLessThan(MAX_CONTEXT_BYTE_COUNT * 0.75);
+    // WatchConnection.swift compresses with Foundation's zlib algorithm, which is raw DEFLATE at level 5.
+    expect(deflateRawSync(JSON.stringify(snapshot), { level: 5 }).length).toBeLessThan(MAX_COMPRESSED_BYTE_COUNT);
   });
 
   it('lets a screen’s query run before the plans are all generated', async () => {
