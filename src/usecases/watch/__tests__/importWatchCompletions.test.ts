@@ -4,6 +4,7 @@ import { listLogsFrom } from '@/db/repositories/logRepository';
 import { listMilestones } from '@/db/repositories/milestoneRepository';
 import { findRun } from '@/db/repositories/runRepository';
 import { sumStepSec } from '@/engines/plan';
+import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
 import { deleteAllData } from '@/usecases/data/deleteAllData';
 import { savePreferences } from '@/usecases/profile/savePreferences';
@@ -12,6 +13,7 @@ import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 import { loadToday } from '@/usecases/today/loadToday';
 
 import { createWatchCompletion } from '../../../../dev/fakeWatchService';
+import { BACKUP } from '../../../../test/backupFixture';
 import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
 import { importWatchCompletions } from '../importWatchCompletions';
 
@@ -117,6 +119,15 @@ describe('a completion', () => {
     await receiveCompletion(dependencies, completion);
 
     expect(await listLogs(dependencies)).toEqual([]);
+  });
+
+  it('joins a history that was restored while it was pending', async () => {
+    const { dependencies, completion } = await createPairedDevices();
+    await restoreBackup(dependencies, BACKUP);
+
+    await receiveCompletion(dependencies, completion);
+
+    expect(await listLogs(dependencies)).toHaveLength(BACKUP.logs.length + 1);
   });
 
   it('is ignored when it dates from before Delete all data', async () => {
