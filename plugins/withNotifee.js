@@ -13,11 +13,17 @@ const KEEP_ICON_XML = `<?xml version="1.0" encoding="utf-8"?>
 <resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/${SMALL_ICON_NAME}" />
 `;
 
-// The artifact app.notifee:core exists only inside the npm package.
+// The artifact app.notifee:core exists only inside the npm package. Notifee requests its version "+", so without
+// `exclusiveContent` Gradle also queries every remote repository, and fails if one of them times out.
 const MAVEN_REPOSITORY_BLOCK = `
 allprojects {
   repositories {
-    maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+    exclusiveContent {
+      forRepository {
+        maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+      }
+      filter { includeGroup "app.notifee" }
+    }
   }
 }
 `;

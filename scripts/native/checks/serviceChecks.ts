@@ -23,8 +23,9 @@ export const SERVICE_CHECKS: ProjectChecks = {
     }
   },
 
-  'Gradle can resolve the Notifee core artifact'(project) {
-    assert.ok(project.readFile('android/build.gradle').includes(`$rootDir/../${NOTIFEE_REPOSITORY_PATH}`));
+  'Gradle resolves the Notifee core artifact from node_modules only'(project) {
+    const buildScript = project.readFile('android/build.gradle');
+    assert.match(buildScript, new RegExp(`exclusiveContent.*${NOTIFEE_REPOSITORY_PATH}.*"app.notifee"`, 's'));
     assert.ok(project.hasFile(`${NOTIFEE_REPOSITORY_PATH}/app/notifee/core/maven-metadata.xml`));
   },
 
