@@ -86,6 +86,9 @@ export function createFakePurchaseService(options: FakePurchaseOptions = {}): Fa
     },
     async purchase(productId) {
       await simulateRequest();
+      const entitlement = readEntitlement();
+      if (entitlement.premiumActive) return { status: 'purchased', entitlement };
+
       const { cancellation, refusal, approvalRequired } = switches.get();
       if (cancellation) return { status: 'cancelled' };
       if (refusal) return { status: 'refused' };

@@ -29,7 +29,7 @@ export type RestoreResult = { status: 'completed'; entitlement: Entitlement } | 
 /** The app stores' billing. Every call rejects when the store is unreachable. Callers time out the two queries. */
 export interface PurchaseService {
   getProducts(): Promise<ProductListing>;
-  /** Shows the store's payment sheet. */
+  /** Shows the store's payment sheet. An account that already has Premium gets its entitlement with no sheet. */
   purchase(productId: ProductId): Promise<PurchaseResult>;
   /** May show the store's sign-in prompt, so only a tap on Restore may call it. */
   restore(): Promise<RestoreResult>;

@@ -55,10 +55,15 @@ export function createStorePurchaseService(
     }
   }
 
-  async function queryPurchases(): Promise<PurchaseRecord[]> {
+  async function queryAndAcknowledgePurchases(): Promise<PurchaseRecord[]> {
     const purchases = purchaseRecordsSchema.parse(await nativeModule.queryPurchases());
     acknowledgeInBackground(purchases);
     return purchases;
+  }
+
+  /** The callers of `purchase` and `restore` cannot apply this timeout: they do not know when a sheet is open. */
+  function queryPurchases(): Promise<PurchaseRecord[]> {
+    return withTimeout(queryAndAcknowledgePurchases(), STORE_QUERY_TIMEOUT_MS);
   }
 
   async function getEntitlement(): Promise<Entitlement> {
@@ -66,7 +71,12 @@ export function createStorePurchaseService(
   }
 
   async function purchase(productId: ProductId): Promise<PurchaseResult> {
-    if (listedOffers.length === 0) await getProducts();
+    // A subscriber sees the offer after a failed check, and Google Play would bill her for both plans.
+    const ownedPurchases = (await queryPurchases()).filter(({ state }) => state === 'purchased');
+    const entitlement = deriveEntitlement(ownedPurchases, clock.getNow());
+    if (entitlement.premiumActive) return { status: 'purchased', entitlement };
+
+    if (listedOffers.length === 0) await withTimeout(getProducts(), STORE_QUERY_TIMEOUT_MS);
     const offer = listedOffers.find(({ id }) => id === productId);
     if (!offer) return { status: 'refused' };
 
@@ -93,9 +103,7 @@ export function createStorePurchaseService(
     purchase,
     async restore() {
       const status = syncOutcomeSchema.parse(await nativeModule.syncPurchases());
-      if (status === 'cancelled') return { status };
-      // The caller cannot time this query out, because it does not know when the sign-in ends.
-      return { status, entitlement: await withTimeout(getEntitlement(), STORE_QUERY_TIMEOUT_MS) };
+      return status === 'cancelled' ? { status } : { status, entitlement: await getEntitlement() };
     },
     async openManagement(productId) {
       await nativeModule.openManagement(productId && isSubscription(productId) ? productId : null);

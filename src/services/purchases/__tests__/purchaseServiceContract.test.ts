@@ -71,6 +71,14 @@ describe.each([
     expect(await service.getEntitlement()).toStrictEqual({ premiumActive: true, productId: PRODUCT_IDS.lifetime });
   });
 
+  test('an account that already has a plan gets that plan, and is not sold a second one', async () => {
+    store.setSwitches({ ownedProductId: PRODUCT_IDS.weekly });
+    expect(await service.purchase(PRODUCT_IDS.yearly)).toMatchObject({
+      status: 'purchased',
+      entitlement: { premiumActive: true, productId: PRODUCT_IDS.weekly },
+    });
+  });
+
   test.each([
     ['cancellation', 'cancelled'],
     ['refusal', 'refused'],

@@ -106,13 +106,14 @@ describe('entitlement', () => {
 describe('purchase', () => {
   test('a paid purchase grants Premium although the store then stops answering queries', async () => {
     const { service, nativeModule } = createSubject('appStore');
-    nativeModule.queryPurchases.mockRejectedValue(new Error('offline'));
+    nativeModule.queryPurchases.mockResolvedValueOnce([]).mockRejectedValue(new Error('offline'));
     expect((await service.purchase(yearly)).status).toBe('purchased');
   });
 
-  test('a product that is already owned is found by a query', async () => {
+  test('a product that only the payment sheet knows to be owned is found by a second query', async () => {
     const { service, nativeModule, setSwitches } = createSubject('googlePlay');
     setSwitches({ ownedProductId: lifetime });
+    nativeModule.queryPurchases.mockResolvedValueOnce([]);
     nativeModule.purchaseProduct.mockResolvedValue({ status: 'completed', purchases: [] });
     expect(await service.purchase(lifetime)).toMatchObject({ entitlement: { productId: lifetime } });
   });
@@ -122,6 +123,57 @@ describe('purchase', () => {
     const purchases = [{ productId: weekly, state: 'purchased', expiresAt: NOW - 1 }];
     nativeModule.purchaseProduct.mockResolvedValue({ status: 'completed', purchases });
     expect(await service.purchase(weekly)).toEqual({ status: 'refused' });
+  });
+
+  test('an earlier purchase that fails verification does not prevent a new one', async () => {
+    const { service, nativeModule } = createSubject('appStore');
+    nativeModule.queryPurchases.mockResolvedValue([{ productId: weekly, state: 'unverified' }]);
+    expect(await service.purchase(lifetime)).toMatchObject({ entitlement: { productId: lifetime } });
+  });
+});
+
+describe('the 8 s timeout', () => {
+  const SHEET_DURATION_MS = 60_000;
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['purchase', 'queryProducts'],
+    ['purchase', 'queryPurchases'],
+    ['restore', 'queryPurchases'],
+  ])('ends a %s whose %s gives no answer', async (methodName, queryName) => {
+    const { service, nativeModule } = createSubject('googlePlay');
+    nativeModule[queryName].mockReturnValue(new Promise(() => {}));
+
+    const result = service[methodName](yearly);
+    await Promise.all([expect(result).rejects.toThrow('Timed out'), jest.advanceTimersByTimeAsync(8000)]);
+    expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
+  test('does not prevent the acknowledgement of an answer that arrives later', async () => {
+    const { service, nativeModule } = createSubject('googlePlay');
+    const records = [{ productId: lifetime, state: 'purchased', unacknowledgedToken: 'token' }];
+    nativeModule.queryPurchases.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 9000, records)));
+
+    const result = service.getEntitlement();
+    await Promise.all([expect(result).rejects.toThrow('Timed out'), jest.advanceTimersByTimeAsync(9000)]);
+    expect(nativeModule.acknowledgePurchase).toHaveBeenCalledWith('token');
+  });
+
+  test.each([
+    ['purchase', 'purchaseProduct', 'purchased'],
+    ['restore', 'syncPurchases', 'completed'],
+  ])('does not cover the store sheet of a %s', async (methodName, sheetCallName, expectedStatus) => {
+    const { service, nativeModule } = createSubject('appStore');
+    const closeSheet = nativeModule[sheetCallName].getMockImplementation();
+    nativeModule[sheetCallName].mockImplementation(
+      (...args) => new Promise((resolve) => setTimeout(() => resolve(closeSheet(...args)), SHEET_DURATION_MS)),
+    );
+
+    const result = service[methodName](yearly);
+    await jest.advanceTimersByTimeAsync(SHEET_DURATION_MS);
+    expect((await result).status).toBe(expectedStatus);
   });
 });
 
@@ -163,15 +215,6 @@ describe('restore and management', () => {
     const { service, nativeModule } = createSubject('appStore');
     await service.getEntitlement();
     expect(nativeModule.syncPurchases).not.toHaveBeenCalled();
-  });
-
-  test('the query after the sign-in times out after 8 s', async () => {
-    jest.useFakeTimers();
-    const { service, nativeModule } = createSubject('googlePlay');
-    nativeModule.queryPurchases.mockReturnValue(new Promise(() => {}));
-
-    await Promise.all([expect(service.restore()).rejects.toThrow('Timed out'), jest.advanceTimersByTimeAsync(8000)]);
-    jest.useRealTimers();
   });
 
   test('closing the sign-in prompt cancels the restore', async () => {
