@@ -7,6 +7,7 @@ import { syncReminders } from '@/usecases/reminders/syncReminders';
 
 import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
 import { completeSession, createTestDependencies } from '../testDependencies';
+import { saveTestRoutine } from '../testRoutine';
 
 const SYNC_DELAY_MS = 1000;
 const STARTER_PROGRAM = PROGRAMS.find(({ tier }) => tier === 'starter');
@@ -146,6 +147,19 @@ describe('a tap on a notification', () => {
     act(() => scheduler.pressNotification(notificationId));
     await advanceTime(0);
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    expect(screen).toHavePathname('/');
+  });
+
+  test('asks before it leaves an unsaved routine', async () => {
+    const notificationId = await scheduleNotification('movement');
+    await saveTestRoutine(device);
+    await renderApp(device, '/routines');
+    await pressControl('Edit Evening');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Morning');
+
+    act(() => scheduler.pressNotification(notificationId));
+    await advanceTime(0);
+    await pressControl('Discard changes');
     expect(screen).toHavePathname('/');
   });
 

@@ -62,7 +62,7 @@ async function scheduleReminder({ reminderId, title, body, route, timestamps }: 
         id: createNotificationId(reminderId, timestamp),
         title,
         body,
-        data: { route },
+        data: { route, timestamp: String(timestamp) },
         android: { channelId: CHANNEL.id, smallIcon: SMALL_ICON_NAME, pressAction: { id: 'default' } },
         ios: { sound: 'default' },
       },
@@ -77,12 +77,14 @@ async function scheduleReminder({ reminderId, title, body, route, timestamps }: 
 function registerPressHandlers(): ReminderScheduler['subscribeToPresses'] {
   const pressQueue = createPressQueue();
   // One press can arrive both as an event and as the initial notification.
-  const pressedIds = new Set<string>();
+  const handledPressKeys = new Set<string>();
 
   function handlePress(notification: Notification | undefined): void {
-    const route = notification?.data?.route;
-    if (!notification?.id || typeof route !== 'string' || pressedIds.has(notification.id)) return;
-    pressedIds.add(notification.id);
+    const { route, timestamp } = notification?.data ?? {};
+    // The id alone repeats when a reminder that has fired moves to a later time of the same date.
+    const pressKey = `${notification?.id}@${timestamp}`;
+    if (typeof route !== 'string' || handledPressKeys.has(pressKey)) return;
+    handledPressKeys.add(pressKey);
     pressQueue.emit(route);
   }
 

@@ -101,6 +101,16 @@ describe.each([
     expect(listener.mock.calls).toEqual([['/programs/first']]);
   });
 
+  test('a reminder that moves to a later time of the same date reports both presses', async () => {
+    const listener = jest.fn();
+    scheduler.subscribeToPresses(listener);
+    for (const time of ['05T08:00', '05T18:00']) {
+      const [id] = await scheduler.schedule(createRequest([time]));
+      device.pressNotification(id);
+    }
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
   test('a press before the first subscription is reported once', async () => {
     const listener = jest.fn();
     const [id] = await scheduler.schedule(createRequest(['05T18:00']));

@@ -2,14 +2,18 @@ const FOREGROUND_EVENT = 'app.notifee.notification-event';
 const IOS_BACKGROUND_EVENT = 'app.notifee.notification-event-background';
 export const EVENT_TYPES = { dismissed: 0, press: 1, delivered: 3 };
 
-/**
- * Loads the real scheduler and Notifee's own JavaScript, with its validation, over a scripted native module.
- * `device.setSwitches` takes the fake's switches.
- */
+/** Loads the real scheduler and Notifee's own JavaScript, with its validation, over a scripted native module. */
 export function createScriptedNotifee(platform: 'ios' | 'android') {
   jest.resetModules();
-  const { AppRegistry, DeviceEventEmitter, Linking, NativeModules, Platform } = require('react-native');
+  const scriptedModule = installScriptedNotifeeModule(platform);
   const keyValueStore = require('react-native-mmkv').createMMKV();
+  const scheduler = require('../notifeeReminderScheduler').createNotifeeReminderScheduler(keyValueStore);
+  return { ...scriptedModule, scheduler };
+}
+
+/** Call it before Notifee is imported. `device.setSwitches` takes the fake's switches. */
+export function installScriptedNotifeeModule(platform: 'ios' | 'android') {
+  const { AppRegistry, DeviceEventEmitter, Linking, NativeModules, Platform } = require('react-native');
   const switches = { permission: 'undetermined', refusal: false, channelBlocked: false };
   const triggersById = new Map();
 
@@ -49,7 +53,6 @@ export function createScriptedNotifee(platform: 'ios' | 'android') {
   jest
     .spyOn(AppRegistry, 'registerHeadlessTask')
     .mockImplementation((name, getTask) => headlessTasks.set(name, getTask));
-  const scheduler = require('../notifeeReminderScheduler').createNotifeeReminderScheduler(keyValueStore);
 
   const createEvent = (type, id) => ({ type, detail: { notification: triggersById.get(id).notification } });
   const emitForegroundEvent = (type, id) => DeviceEventEmitter.emit(FOREGROUND_EVENT, createEvent(type, id));
@@ -68,5 +71,5 @@ export function createScriptedNotifee(platform: 'ios' | 'android') {
     },
   };
 
-  return { scheduler, device, nativeModule, triggersById, Linking };
+  return { device, nativeModule, triggersById, headlessTasks, Linking };
 }
