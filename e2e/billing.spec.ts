@@ -42,7 +42,7 @@ test('acceptance check 11: buying Yearly activates Premium, and the routine play
   await app.pressButton('Play Evening');
 
   await page.getByRole('radio', { name: 'Yearly' }).click();
-  await app.pressButton('Start my free trial');
+  await app.pressButton('Try free, then $39.99 a year');
 
   await expect(app.getButton('Pause')).toBeVisible();
   await expect(app.getHeading('Glute bridge')).toBeVisible();

@@ -23,6 +23,6 @@ test('a link to a Premium program leads a free user to the Paywall, and a purcha
   await app.launchOnboarded();
   await app.restart({ path: '/programs/desk-posture-reset' });
   await app.pressButton('Unlock with Premium');
-  await app.pressButton('Start my free trial');
+  await app.pressButton('Try free, then $39.99 a year');
   await expect(app.getButton('Start day 1')).toBeVisible();
 });

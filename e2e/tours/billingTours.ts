@@ -10,7 +10,7 @@ async function openPaywall(app, reason, switches) {
 export async function tourPaywall(app, visitScreen) {
   await app.launchOnboarded();
   await openPaywall(app, 'quota', { refusal: true });
-  await expect(app.getButton('Start my free trial')).toBeVisible();
+  await expect(app.getButton('Try free, then $39.99 a year')).toBeVisible();
   await visitScreen('paywall');
 
   await app.page.getByRole('radio', { name: 'Lifetime' }).click();

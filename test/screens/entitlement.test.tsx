@@ -77,7 +77,7 @@ describe('Settings', () => {
   test('shows the plan after a purchase made from it', async () => {
     await launchApp({}, '/settings');
     await pressControl(/Get Premium/);
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
     expect(screen).toHavePathname('/settings');
     expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
   });

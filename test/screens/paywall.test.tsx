@@ -42,7 +42,7 @@ describe('the offer', () => {
   test('preselects Yearly with the trial and its terms', async () => {
     await openPaywall();
     expect(screen.getByRole('radio', { name: 'Yearly, 3 days free, $39.99 a year' })).toBeChecked();
-    expect(screen.getByText(/^Free for 3 days, then \$39\.99 a year\. Renews automatically/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sorrel Premium is free for 3 days, then \$39\.99 a year\. It renews/)).toBeOnTheScreen();
   });
 
   test('mentions no trial to an account that is not eligible', async () => {
@@ -52,7 +52,7 @@ describe('the offer', () => {
   });
 
   test.each([
-    [/Weekly/, 'Subscribe', /^\$3\.99 a week\. Renews/, PRODUCT_IDS.weekly],
+    [/Weekly/, 'Subscribe', /^Sorrel Premium is \$3\.99 a week\. It renews/, PRODUCT_IDS.weekly],
     [/Lifetime/, 'Buy Lifetime', /^One payment of \$89\.99/, PRODUCT_IDS.lifetime],
   ])('sells %s on its own terms', async (planName, buttonName, expectedTerms, productId) => {
     await openPaywall();
@@ -98,7 +98,7 @@ describe('outcomes', () => {
   ])('with the switch %s, the Paywall stays and says why', async (switchName, expectedMessage) => {
     await openPaywall();
     store.setSwitches({ [switchName]: true });
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen).toHavePathname('/paywall');
@@ -107,7 +107,7 @@ describe('outcomes', () => {
   test('a double tap opens one payment sheet', async () => {
     await openPaywall();
     const purchase = jest.spyOn(store, 'purchase');
-    const button = screen.getByRole('button', { name: 'Start my free trial' });
+    const button = screen.getByRole('button', { name: 'Try free, then $39.99 a year' });
     act(() => [button, button].forEach((element) => fireEvent.press(element)));
     await advanceTime(0);
     expect(purchase).toHaveBeenCalledTimes(1);
@@ -125,14 +125,14 @@ describe('the action that opened the Paywall', () => {
 
   test('continues after a purchase that takes longer than 8 s', async () => {
     store.setSwitches({ latencyMs: 20_000 });
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
     await advanceTime(20_000);
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
   test('waits for the user to leave the Terms when an approval arrives there', async () => {
     store.setSwitches({ approvalRequired: true });
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
     await pressControl('Terms');
     store.approvePendingPurchase();
     await advanceTime(0);
@@ -144,7 +144,7 @@ describe('the action that opened the Paywall', () => {
 
   test('is dropped on Close, although a late purchase still grants Premium', async () => {
     store.setSwitches({ latencyMs: 5000 });
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
     await pressControl('Close');
     await advanceTime(5000);
 
@@ -156,7 +156,7 @@ describe('the action that opened the Paywall', () => {
     await pressControl('Close');
     act(() => router.navigate('/paywall'));
     await advanceTime(0);
-    await pressControl('Start my free trial');
+    await pressControl('Try free, then $39.99 a year');
     expect(screen).toHavePathname('/');
   });
 });

@@ -10,7 +10,7 @@ import { Column, Row, Screen, TopBar } from '../ui';
 /** A low pose, which stays whole and clear of the close button when a short screen crops the still. */
 const HERO_POSE = { movementId: 'bird-dog', side: 'right' } as const;
 /** The least height, at the normal text size, that leaves the plans visible above pinned actions. */
-const MIN_PINNED_LAYOUT_HEIGHT = 740;
+const MIN_PINNED_LAYOUT_HEIGHT = 760;
 
 interface PaywallLayoutProps {
   children: ReactNode;

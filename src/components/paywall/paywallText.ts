@@ -56,10 +56,13 @@ function createPlanOffer({ id: productId, displayPrice }: StoreProduct, trialEli
   }
 
   const price = `${displayPrice} a ${productId === PRODUCT_IDS.yearly ? 'year' : 'week'}`;
-  const renewalTerms = 'Renews automatically unless you cancel at least 24 hours before it’s due.';
+  const renewalTerms =
+    'It renews automatically unless you cancel in your store account at least 24 hours before it’s due.';
   if (productId === PRODUCT_IDS.yearly && trialEligible) {
-    const terms = `Free for ${TRIAL_DAY_COUNT} days, then ${price}. ${renewalTerms}`;
-    return { productId, name, price, badge: `${TRIAL_DAY_COUNT} days free`, buttonLabel: 'Start my free trial', terms };
+    const terms = `Sorrel Premium is free for ${TRIAL_DAY_COUNT} days, then ${price}. ${renewalTerms}`;
+    // App Review rejects a paywall on which the trial is more prominent than the billed amount.
+    const buttonLabel = `Try free, then ${price}`;
+    return { productId, name, price, badge: `${TRIAL_DAY_COUNT} days free`, buttonLabel, terms };
   }
-  return { productId, name, price, buttonLabel: 'Subscribe', terms: `${price}. ${renewalTerms}` };
+  return { productId, name, price, buttonLabel: 'Subscribe', terms: `Sorrel Premium is ${price}. ${renewalTerms}` };
 }
