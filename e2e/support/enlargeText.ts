@@ -2,8 +2,17 @@
  * Simulates the system text size, which the browser lacks: scales each text element by `fontScale`, up to its own
  * `maxFontSizeMultiplier`, and not at all if it sets `allowFontScaling` to false.
  */
-export function enlargeText(page, fontScale) {
-  return page.addInitScript((scale) => {
+export async function enlargeText(page, fontScale) {
+  // react-native-web reports a constant font scale, on which the app's layout depends.
+  await page.route('**/index-*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+    });
+  });
+
+  await page.addInitScript((scale) => {
     const scaledElements = new WeakSet();
 
     function getTextProps(element) {

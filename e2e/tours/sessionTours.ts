@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 export async function tourToday(app, visitScreen) {
   await app.launchOnboarded();
   await visitScreen('today');
-  await app.pressButton('Wednesday, Jan 6, planned');
+  await app.pressButton('Wed 6, planned');
   await visitScreen('today-day-sheet');
   await app.closeSheet();
   await app.pressButton(/^Preview/);

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { Screen, ScreenTitle } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
-import type { Movement } from '@/types/movement';
 
 import { MovementBrowser } from './MovementBrowser';
+import { openMovement } from './openMovement';
 
 const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 5;
@@ -32,10 +31,6 @@ export function ExploreScreen() {
       </View>
     </Screen>
   );
-}
-
-function openMovement(movement: Movement): void {
-  router.navigate(`/movements/${movement.id}`);
 }
 
 const styles = StyleSheet.create({

@@ -9,17 +9,17 @@ import type { Movement } from '@/types/movement';
 
 interface MovementTileProps {
   movement: Movement;
-  isFavorite: boolean;
-  isLocked: boolean;
+  isFavorite?: boolean;
+  isLocked?: boolean;
   /** True when the routine being edited has the movement. */
-  isAdded: boolean;
+  isAdded?: boolean;
   onSelect(movement: Movement): void;
 }
 
 export const MovementTile = memo(function MovementTile(props: MovementTileProps) {
   const { movement, isFavorite, isLocked, isAdded, onSelect } = props;
   const { colors } = useTheme();
-  const allBadges: { isShown: boolean; icon: IconName; label: string }[] = [
+  const allBadges: { isShown?: boolean; icon: IconName; label: string }[] = [
     { isShown: isAdded, icon: 'check', label: 'added' },
     { isShown: isFavorite, icon: 'heart', label: 'favorite' },
     { isShown: isLocked, icon: 'lock-outline', label: 'locked' },

@@ -1,5 +1,5 @@
 import { HeroCard } from '@/components/movements/HeroCard';
-import { Button, Column, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import type { ProgramStatus } from '@/engines/programs';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -24,17 +24,21 @@ export function FeaturedProgramCard({ status }: { status: ProgramStatus }) {
     });
 
   return (
-    <HeroCard movementId={program.coverMovementId}>
-      <Column gap="none">
-        <Text variant="label" color="accent">
-          {describeProgress(status) ?? 'Chosen for you'}
-        </Text>
-        <Text variant="heading">{program.name}</Text>
-        <Text variant="small" color="textSecondary">
-          {isStarted ? `Next: ${currentDay.title}` : describeProgramLength(program)}
-          {status.isLocked && ' · Premium'}
-        </Text>
-      </Column>
+    <HeroCard
+      movementId={program.coverMovementId}
+      heading={
+        <>
+          <Text variant="label" color="accent">
+            {describeProgress(status) ?? 'Chosen for you'}
+          </Text>
+          <Text variant="heading">{program.name}</Text>
+          <Text variant="small" color="textSecondary">
+            {isStarted ? `Next: ${currentDay.title}` : describeProgramLength(program)}
+            {status.isLocked && ' · Premium'}
+          </Text>
+        </>
+      }
+    >
       {isTablet && <Text color="textSecondary">{isStarted ? currentDay.purpose : program.description}</Text>}
       {isStarted && <ProgramProgressBar status={status} />}
       <Button label={isStarted ? 'Continue' : 'See the program'} onPress={continueAndOpen} />

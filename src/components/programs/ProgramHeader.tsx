@@ -9,16 +9,20 @@ import { ProgramProgressBar } from './ProgramProgressBar';
 export function ProgramHeader({ status }: { status: ProgramStatus }) {
   const { program, state, currentDay } = status;
   return (
-    <HeroCard movementId={program.coverMovementId}>
-      <Column gap="none">
-        <Text variant="label" color="accent">
-          {describeProgress(status) ?? (program.tier === 'starter' ? 'Free program' : 'Premium program')}
-        </Text>
-        <Text variant="title">{program.name}</Text>
-        <Text variant="small" color="textSecondary">
-          {LEVEL_LABELS[program.level]} · {describeProgramLength(program)}
-        </Text>
-      </Column>
+    <HeroCard
+      movementId={program.coverMovementId}
+      heading={
+        <>
+          <Text variant="label" color="accent">
+            {describeProgress(status) ?? (program.tier === 'starter' ? 'Free program' : 'Premium program')}
+          </Text>
+          <Text variant="title">{program.name}</Text>
+          <Text variant="small" color="textSecondary">
+            {LEVEL_LABELS[program.level]} · {describeProgramLength(program)}
+          </Text>
+        </>
+      }
+    >
       {state === 'not_started' ? (
         <Text color="textSecondary">{program.description}</Text>
       ) : (

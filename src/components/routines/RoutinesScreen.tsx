@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CoachPortrait } from '@/components/coach/CoachPortrait';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
-import { Button, EmptyState, QueryView, Row, Screen, ScreenTitle, Text } from '@/components/ui';
+import { Button, EmptyState, Grid, QueryView, Screen, ScreenTitle, Text } from '@/components/ui';
 import { usePremiumActive } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -13,7 +13,6 @@ import { loadRoutines } from '@/usecases/routines/loadRoutines';
 import { RoutineCard } from './RoutineCard';
 
 const PREMIUM_NOTE = 'Building routines is free. Playing them is part of Premium.';
-const CELL_PADDING = 6;
 
 export function RoutinesScreen() {
   const query = useQuery(loadRoutines);
@@ -49,13 +48,11 @@ function RoutineList({ routines }: { routines: Routine[] }) {
         onPress={openEditor}
         style={isWide && styles.wideButton}
       />
-      <Row wrap gap="none" align="flex-start" style={styles.grid}>
+      <Grid columnCount={isWide ? 2 : 1}>
         {routines.map((routine) => (
-          <View key={routine.id} style={{ width: isWide ? '50%' : '100%', padding: CELL_PADDING }}>
-            <RoutineCard routine={routine} />
-          </View>
+          <RoutineCard key={routine.id} routine={routine} />
         ))}
-      </Row>
+      </Grid>
       {!premiumActive && (
         <Text variant="small" color="textSecondary">
           {PREMIUM_NOTE}
@@ -66,6 +63,5 @@ function RoutineList({ routines }: { routines: Routine[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -CELL_PADDING },
   wideButton: { alignSelf: 'flex-start' },
 });

@@ -1,4 +1,5 @@
 import { Column, IconBadge, type IconName, Row, Text } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const SAFETY_POINTS: { icon: IconName; title: string; text: string }[] = [
   {
@@ -19,11 +20,12 @@ const SAFETY_POINTS: { icon: IconName; title: string; text: string }[] = [
 ];
 
 export function SafetyNotice() {
+  const { isCramped } = useWindowLayout();
   return (
     <Column gap="md">
       {SAFETY_POINTS.map(({ icon, title, text }) => (
         <Row key={title} gap="md" align="flex-start">
-          <IconBadge icon={icon} />
+          {!isCramped && <IconBadge icon={icon} />}
           <Column fill gap="xs">
             <Text variant="bodyStrong">{title}</Text>
             <Text color="textSecondary">{text}</Text>

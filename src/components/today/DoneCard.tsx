@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { HeroCard } from '@/components/movements/HeroCard';
-import { Button, Column, Icon, Row, Text } from '@/components/ui';
+import { Button, Icon, Row, Text } from '@/components/ui';
 import type { TodayOverview } from '@/usecases/today/loadToday';
 import { formatMinutes } from '@/utils/format';
 
@@ -12,19 +12,23 @@ export function DoneCard({ overview, onAskCoach }: { overview: TodayOverview; on
   const activeMinutes = todaysLogs.reduce((total, log) => total + log.activeMinutes, 0);
 
   return (
-    <HeroCard movementId="butterfly">
-      <Column gap="none">
-        {activeMinutes > 0 && (
-          <Row gap="xs">
-            <Icon name="check-circle" size={16} color="positive" />
-            <Text variant="label" color="positive">
-              {formatMinutes(activeMinutes)} active min
-            </Text>
-          </Row>
-        )}
-        <Text variant="heading">Done for today</Text>
-        <Text color="textSecondary">{describeNextSession(nextSessionDate, today)}</Text>
-      </Column>
+    <HeroCard
+      movementId="butterfly"
+      heading={
+        <>
+          {activeMinutes > 0 && (
+            <Row gap="xs">
+              <Icon name="check-circle" size={16} color="positive" />
+              <Text variant="label" color="positive">
+                {formatMinutes(activeMinutes)} active min
+              </Text>
+            </Row>
+          )}
+          <Text variant="heading">Done for today</Text>
+          <Text color="textSecondary">{describeNextSession(nextSessionDate, today)}</Text>
+        </>
+      }
+    >
       {session.status === 'planned' ? (
         <Button
           label="See today’s planned session"

@@ -1,5 +1,5 @@
 import { HeroCard } from '@/components/movements/HeroCard';
-import { Button, Column, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useStartRun } from '@/hooks/useStartRun';
 import type { TodayOverview } from '@/usecases/today/loadToday';
 
@@ -8,11 +8,15 @@ import { describeNextSession } from './describeNextSession';
 export function RestDayCard({ overview }: { overview: TodayOverview }) {
   const startSession = useStartRun();
   return (
-    <HeroCard movementId="childs-pose">
-      <Column gap="none">
-        <Text variant="heading">Rest day</Text>
-        <Text color="textSecondary">{describeNextSession(overview.nextSessionDate, overview.today)}</Text>
-      </Column>
+    <HeroCard
+      movementId="childs-pose"
+      heading={
+        <>
+          <Text variant="heading">Rest day</Text>
+          <Text color="textSecondary">{describeNextSession(overview.nextSessionDate, overview.today)}</Text>
+        </>
+      }
+    >
       <Button label="Move anyway" icon="play" variant="secondary" onPress={() => startSession({ kind: 'daily' })} />
     </HeroCard>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { HeroCard } from '@/components/movements/HeroCard';
 import { formatStyles } from '@/components/steps/formatStyles';
-import { Button, Column, Row, Text } from '@/components/ui';
+import { Button, Row, Text } from '@/components/ui';
 import { getCoverMovementId } from '@/engines/plan';
 import { useStartRun } from '@/hooks/useStartRun';
 import type { PlannedSession } from '@/usecases/today/loadToday';
@@ -18,13 +18,17 @@ export function SessionCard({ session }: { session: PlannedSession }) {
   const variantExplanation = explainUnavailableVariants(session);
 
   return (
-    <HeroCard movementId={getCoverMovementId(plan.steps)}>
-      <Column gap="none">
-        <Text variant="heading">{plan.title}</Text>
-        <Text variant="small" color="textSecondary">
-          {plan.estMinutes} min · {formatStyles(plan.steps)} · {formatNumber(kcalEstimate)}&nbsp;kcal&nbsp;approx.
-        </Text>
-      </Column>
+    <HeroCard
+      movementId={getCoverMovementId(plan.steps)}
+      heading={
+        <>
+          <Text variant="heading">{plan.title}</Text>
+          <Text variant="small" color="textSecondary">
+            {plan.estMinutes} min · {formatStyles(plan.steps)} · {formatNumber(kcalEstimate)}&nbsp;kcal&nbsp;approx.
+          </Text>
+        </>
+      }
+    >
       <Row wrap style={styles.options}>
         <VariantChips session={session} />
         <Button

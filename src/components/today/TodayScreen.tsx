@@ -3,25 +3,24 @@ import { useState } from 'react';
 import { CoachSheet } from '@/components/coach/CoachSheet';
 import { LevelUpOffer } from '@/components/coach/LevelUpOffer';
 import { SavedSessionsLink } from '@/components/coach/SavedSessionsLink';
-import { SettingsButton } from '@/components/navigation/SettingsButton';
+import { VerificationNotice } from '@/components/paywall/VerificationNotice';
 import { ActiveProgramCards } from '@/components/programs/ActiveProgramCards';
-import { Column, QueryView, Screen, ScreenTitle } from '@/components/ui';
+import { Column, QueryView, Screen } from '@/components/ui';
 import { useQuery } from '@/hooks/useQuery';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { LocalDate } from '@/types/common';
 import { loadToday, type TodayOverview } from '@/usecases/today/loadToday';
-import { formatDate } from '@/utils/format';
 
 import { CoachGreeting } from './CoachGreeting';
 import { DaySheet } from './DaySheet';
 import { DoneCard } from './DoneCard';
-import { getGreeting } from './greeting';
 import { PoolTooSmallCard } from './PoolTooSmallCard';
 import { QuotaAndStreak } from './QuotaAndStreak';
 import { RestDayCard } from './RestDayCard';
 import { ResumeBanner } from './ResumeBanner';
 import { SessionCard } from './SessionCard';
-import { WeekStrip } from './WeekStrip';
-import { VerificationNotice } from '../paywall/VerificationNotice';
+import { SessionGallery } from './SessionGallery';
+import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen() {
   const query = useQuery(loadToday);
@@ -33,6 +32,7 @@ export function TodayScreen() {
 }
 
 function TodayContent({ overview }: { overview: TodayOverview }) {
+  const { isTablet } = useWindowLayout();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const [isCoachOpen, setIsCoachOpen] = useState(false);
   const openCoach = () => setIsCoachOpen(true);
@@ -40,12 +40,7 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
   return (
     <>
       <Column style={{ gap: 14 }}>
-        <ScreenTitle
-          overline={formatDate(overview.today, 'weekdayMonthDay')}
-          title={getGreeting(overview.now)}
-          action={<SettingsButton />}
-        />
-        <WeekStrip week={overview.week} today={overview.today} onSelectDate={setSelectedDate} />
+        <TodayHeader overview={overview} onSelectDate={setSelectedDate} />
         <CoachGreeting overview={overview} onAskCoach={openCoach} />
         <VerificationNotice />
         {overview.unfinishedRun && <ResumeBanner run={overview.unfinishedRun} />}
@@ -54,6 +49,7 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
         <QuotaAndStreak overview={overview} />
         <ActiveProgramCards />
         <SavedSessionsLink />
+        {isTablet && <SessionGallery overview={overview} />}
       </Column>
       <CoachSheet visible={isCoachOpen} onClose={() => setIsCoachOpen(false)} />
       {selectedDate !== null && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '@/components/ui';
-import { type ColorName, RADII, useTheme } from '@/theme';
+import { type ColorName, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
 import type { LocalDate } from '@/types/common';
 import type { WeekDay } from '@/usecases/today/loadToday';
 import { formatDate, formatDayOfMonth } from '@/utils/format';
+import { DAYS_PER_WEEK } from '@/utils/localDate';
 
 /** Seven days must fit across a small phone. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 const STATUS_LABELS: Record<WeekDay['status'], string> = { done: 'done', planned: 'planned', open: 'no session' };
 
@@ -23,7 +24,7 @@ export function WeekStrip({ week, today, onSelectDate }: WeekStripProps) {
       {week.map((day) => (
         <Touchable
           key={day.date}
-          aria-label={`${formatDate(day.date, 'weekdayMonthDay')}, ${STATUS_LABELS[day.status]}`}
+          aria-label={`${formatDate(day.date, 'weekdayShort')} ${formatDayOfMonth(day.date)}, ${STATUS_LABELS[day.status]}`}
           onPress={() => onSelectDate(day.date)}
           style={styles.day}
         >
@@ -48,8 +49,14 @@ function DayPill({ day: { date, status }, isToday }: { day: WeekDay; isToday: bo
         isToday && { backgroundColor: colors.primary, borderColor: colors.primary },
       ]}
     >
-      <Text variant="caption" color={contentColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatDate(date, 'weekdayInitial')}
+      <Text
+        variant="caption"
+        color={contentColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {formatDate(date, 'weekdayShort')}
       </Text>
       {status === 'done' ? (
         <View style={styles.checkMark}>
@@ -65,10 +72,12 @@ function DayPill({ day: { date, status }, isToday }: { day: WeekDay; isToday: bo
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -5 },
+  // Seven touch targets need more than the content width of the smallest phone.
+  strip: { width: '102%', minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE, alignSelf: 'center' },
   day: { flex: 1, alignItems: 'center' },
   pill: {
-    width: 40,
+    width: '90%',
+    maxWidth: 52,
     alignItems: 'center',
     paddingVertical: 8,
     borderWidth: 1,

@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { type ColorName, SPACING, useTheme } from '@/theme';
 
 import { Card } from './Card';
@@ -13,6 +14,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
   title: string;
   description?: string;
   titleColor?: ColorName;
+  /** `icon` and `leading` are decorative, and give way to large text. */
   icon?: IconName;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. Only a row without `onPress` may hold a control here. */
@@ -21,10 +23,11 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
 }
 
 export function ListRow({ title, description, titleColor, icon, leading, trailing, onPress, ...props }: ListRowProps) {
+  const { isCramped } = useWindowLayout();
   const content = (
     <>
-      {icon && <Icon name={icon} color={titleColor ?? 'accent'} />}
-      {leading}
+      {icon && !isCramped && <Icon name={icon} color={titleColor ?? 'accent'} />}
+      {!isCramped && leading}
       <Column fill gap="none">
         <Text variant="bodyStrong" color={titleColor}>
           {title}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { RADII, SPACING, useTheme } from '@/theme';
 
 import { Column, Row } from './Flex';
@@ -21,6 +22,7 @@ interface OptionCardProps {
 /** One answer in a list of answers. */
 export function OptionCard({ role, title, description, selected, onPress, leading }: OptionCardProps) {
   const { colors } = useTheme();
+  const { isCramped } = useWindowLayout();
   const selectedIcon = role === 'radio' ? 'radiobox-marked' : 'check-circle';
 
   return (
@@ -34,8 +36,8 @@ export function OptionCard({ role, title, description, selected, onPress, leadin
         selected && { backgroundColor: colors.tint, borderColor: colors.primary },
       ]}
     >
-      <Row fill wrap gap="xs">
-        {leading}
+      <Row fill gap="xs">
+        {!isCramped && leading}
         <Column gap="none" style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           {description !== undefined && (

@@ -5,6 +5,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorText } from './ErrorText';
 export { Column, Row } from './Flex';
+export { Grid } from './Grid';
 export { Icon, ICON_FONT_ASSETS, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';

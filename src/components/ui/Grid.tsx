@@ -1,0 +1,19 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const CELL_PADDING = 6;
+
+/** Equal columns, for a list that is too short to need virtualization. */
+export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => (
+        <View style={{ width: `${100 / columnCount}%`, padding: CELL_PADDING }}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+});
