@@ -4,6 +4,8 @@ import { createRoutineForm, type RoutineFormErrors, validateRoutineForm } from '
 import { createId } from '@/services/randomValues';
 import { MAX_ROUTINE_STEP_COUNT, type Routine, type RoutineDraft } from '@/types/routine';
 
+import { useRetryExpiry } from './useRetryExpiry';
+
 /** Holds the editor's draft of `routine`, or of a new routine. */
 export function useRoutineForm(routine: Routine | null) {
   const [routineId] = useState(() => routine?.id ?? createId());
@@ -11,6 +13,7 @@ export function useRoutineForm(routine: Routine | null) {
   const [name, setName] = useState(initialForm.name);
   const [stepFields, updateStepFields] = useState(initialForm.stepFields);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  useRetryExpiry({ name, stepFields });
 
   const { draft, errors } = validateRoutineForm({ name, stepFields });
   // An exceeded limit shows at once. A field that is merely empty shows its error after the first submit.

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 
+import { dismissRetryNotice } from '@/stores/noticeStore';
 import type { Dependencies } from '@/usecases/Dependencies';
 import { logFailure } from '@/utils/logFailure';
 
-import { useDependencies } from './useAppRuntime';
+import { useAppRuntime } from './useAppRuntime';
 import { useShowNotice } from './useShowNotice';
 
 const SAVE_FAILURE_MESSAGE = 'That didn’t save. Check that your device has free space.';
@@ -15,7 +16,7 @@ type Action = (dependencies: Dependencies) => unknown;
  * the whole action again, so put what follows the write (closing a sheet, navigating) inside it.
  */
 export function useRunAction(): (action: Action, failureMessage?: string) => Promise<void> {
-  const dependencies = useDependencies();
+  const { dependencies, noticeStore } = useAppRuntime();
   const showNotice = useShowNotice();
 
   return useCallback(
@@ -25,11 +26,13 @@ export function useRunAction(): (action: Action, failureMessage?: string) => Pro
           await action(dependencies);
         } catch (error) {
           logFailure('A user action', error);
-          showNotice(failureMessage, { label: 'Try again', onPress: attemptAction });
+          showNotice(failureMessage, { label: 'Try again', isRetry: true, onPress: attemptAction });
         }
       }
+      // The retry of an earlier action could overwrite what this one saves.
+      dismissRetryNotice(noticeStore);
       return attemptAction();
     },
-    [dependencies, showNotice],
+    [dependencies, noticeStore, showNotice],
   );
 }

@@ -9,6 +9,7 @@ import { getLanguageTag } from '@/utils/format';
 
 import { useSettings, useToday } from './useAppData';
 import { useQuery } from './useQuery';
+import { useRetryExpiry } from './useRetryExpiry';
 import { useRunAction } from './useRunAction';
 
 /** Holds the form that edits `entry`, or adds an entry when `entry` is null. */
@@ -19,6 +20,7 @@ export function useWeightForm(entry: WeightEntry | null, onSaved: () => void) {
   const [typedText, setTypedText] = useState<string | null>(null);
   const [date, setDate] = useState(entry?.date ?? today);
   const [invalidField, setInvalidField] = useState<'weight' | 'date' | null>(null);
+  useRetryExpiry({ typedText, date, units });
   const entryOnDate = useQuery(useCallback((dependencies) => loadWeightEntryOnDate(dependencies, date), [date])).data;
   const parseResult = parseWeightKg(typedText ?? '', units, getLanguageTag());
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 export interface Notice {
   message: string;
   /** A notice with an action stays until the user acts on it or dismisses it. */
-  action?: { label: string; onPress(): void };
+  action?: { label: string; isRetry?: boolean; onPress(): void };
 }
 
 interface NoticeState {
@@ -16,4 +16,9 @@ export type NoticeStore = StoreApi<NoticeState>;
 
 export function createNoticeStore(): NoticeStore {
   return createStore<NoticeState>(() => ({ notice: null, hostIds: [] }));
+}
+
+/** Dismisses the current notice if it offers to retry a failed action. */
+export function dismissRetryNotice(store: NoticeStore): void {
+  if (store.getState().notice?.action?.isRetry) store.setState({ notice: null });
 }

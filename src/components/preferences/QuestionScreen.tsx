@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, ErrorText, Screen, ScreenTitle } from '@/components/ui';
+import { useRetryExpiry } from '@/hooks/useRetryExpiry';
 import { type Preferences, preferencesSchema } from '@/types/profile';
 
 import type { Question } from './questions';
@@ -23,6 +24,7 @@ export function QuestionScreen({
   submitLabel,
   onSubmit,
 }: QuestionScreenProps) {
+  useRetryExpiry(preferences);
   const errorMessage = preferencesSchema.safeParse(preferences).error?.issues[0].message;
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useRetryExpiry } from '@/hooks/useRetryExpiry';
 import { listHourLabels, parseClockTime, toClockTime } from '@/utils/clockTime';
 import { formatNumber } from '@/utils/format';
 
@@ -18,6 +19,7 @@ export function TimeForm({ initialTime, onSave }: TimeFormProps) {
   const [minute, setMinute] = useState(parseClockTime(initialTime).minute);
   const [hourLabels] = useState(listHourLabels);
   const [minuteLabels] = useState(listMinuteLabels);
+  useRetryExpiry({ hour, minute });
 
   return (
     <>
