@@ -1,6 +1,6 @@
 import { use, useEffect, useState } from 'react';
 
-import { NewerDatabaseError } from '@/db/migrateDatabase';
+import { classifyOpenFailure, type OpenFailureCause } from '@/db/classifyOpenFailure';
 import { type AppRuntime, startAppRuntime } from '@/stores/appRuntime';
 import { logFailure } from '@/utils/logFailure';
 
@@ -9,7 +9,7 @@ import { ServicesContext } from './useAppRuntime';
 type StartupState =
   | { status: 'starting' }
   | { status: 'ready'; runtime: AppRuntime }
-  | { status: 'failed'; isDatabaseNewer: boolean; retry(): void };
+  | { status: 'failed'; cause: OpenFailureCause; retry(): void };
 
 /** Starts the runtime on the services of the entry point, and stops it on unmount. */
 export function useAppStartup(): StartupState {
@@ -28,7 +28,7 @@ export function useAppStartup(): StartupState {
       (error) => {
         logFailure('startAppRuntime', error);
         const retry = () => setAttemptCount(attemptCount + 1);
-        setState({ status: 'failed', isDatabaseNewer: error instanceof NewerDatabaseError, retry });
+        setState({ status: 'failed', cause: classifyOpenFailure(error), retry });
         return null;
       },
     );

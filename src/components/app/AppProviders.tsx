@@ -10,6 +10,7 @@ import { useAppStartup } from '@/hooks/useAppStartup';
 import { FONT_ASSETS } from '@/theme';
 
 import { FailureScreen } from './FailureScreen';
+import { OPEN_FAILURE_TEXTS } from './openFailureTexts';
 import { ThemeProvider } from './ThemeProvider';
 
 export const OverlayContext = createContext<ReactNode>(null);
@@ -25,21 +26,8 @@ export function AppProviders({ children }: { children: ReactNode }) {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (startup.status === 'failed') {
-    return startup.isDatabaseNewer ? (
-      <FailureScreen
-        title="Sorrel needs an update"
-        message="Your data was saved by a newer version of Sorrel. Update the app to open it. Nothing has been deleted."
-        onRetry={startup.retry}
-      />
-    ) : (
-      <FailureScreen
-        title="Sorrel couldn’t open your data"
-        message="Nothing has been deleted. Check that your device has free space, then try again."
-        onRetry={startup.retry}
-      />
-    );
-  }
+  if (startup.status === 'failed')
+    return <FailureScreen {...OPEN_FAILURE_TEXTS[startup.cause]} onRetry={startup.retry} />;
   return (
     <AppRuntimeContext value={startup.runtime}>
       <ThemedRoot>{children}</ThemedRoot>
