@@ -10,6 +10,8 @@ import { useShowNotice } from './useShowNotice';
 export const NO_PLAYABLE_STEPS_MESSAGE =
   'Your avoided styles, “Go easy on” areas and hidden movements leave too little for this session. You can change them in Settings.';
 
+const UNKNOWN_MOVEMENTS_MESSAGE = 'This routine’s movements are no longer in the library. Edit it to choose new ones.';
+
 interface StartOptions {
   /** Opens the Player in place of the current screen, so that Exit and Done do not return to it. */
   replaceScreen?: boolean;
@@ -37,6 +39,7 @@ export function useStartRun(): (source: RunSource, options?: StartOptions) => Pr
         case 'premium_required':
           return openPaywall(result.reason, startAgain);
         case 'no_playable_steps':
+          if (source.kind === 'routine') return showNotice(UNKNOWN_MOVEMENTS_MESSAGE);
           return showNotice(NO_PLAYABLE_STEPS_MESSAGE, {
             label: 'Open Settings',
             onPress: () => router.navigate('/settings'),

@@ -1,2 +1,8 @@
-export { getDayState, getProgramStatus, type ProgramDayState, type ProgramStatus } from './programStatus';
+export {
+  getCurrentDayNumber,
+  getDayState,
+  getProgramStatus,
+  type ProgramDayState,
+  type ProgramStatus,
+} from './programStatus';
 export { isAboveLevel, recommendProgram } from './recommendation';

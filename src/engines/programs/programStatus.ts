@@ -13,13 +13,17 @@ export interface ProgramStatus {
   isLocked: boolean;
 }
 
+/** An update or a restored backup can leave `currentDay` beyond the end of this release's program. */
+export function getCurrentDayNumber(program: Program, enrollment: ProgramEnrollment | null): number {
+  return Math.min(enrollment?.currentDay ?? 1, program.days.length);
+}
+
 export function getProgramStatus(
   program: Program,
   enrollment: ProgramEnrollment | null,
   premiumActive: boolean,
 ): ProgramStatus {
-  // A restored backup can hold a day beyond the end of this release's program.
-  const dayIndex = Math.min(enrollment?.currentDay ?? 1, program.days.length) - 1;
+  const dayIndex = getCurrentDayNumber(program, enrollment) - 1;
   return {
     program,
     state: enrollment?.state ?? 'not_started',

@@ -2,6 +2,7 @@ import { findProgram } from '@/catalog';
 import type { Database } from '@/db/Database';
 import { listEnrollments } from '@/db/repositories/enrollmentRepository';
 import { isLocked } from '@/engines/access';
+import { getCurrentDayNumber } from '@/engines/programs';
 import type { Program } from '@/types/program';
 
 export interface RemindedProgram {
@@ -15,9 +16,11 @@ export async function findRemindedProgram(database: Database, premiumActive: boo
     .filter(({ state }) => state === 'active')
     .sort((first, second) => second.startedAt - first.startedAt);
 
-  for (const { programId, currentDay } of activeEnrollments) {
-    const program = findProgram(programId);
-    if (program && !isLocked(program, premiumActive)) return { program, currentDay };
+  for (const enrollment of activeEnrollments) {
+    const program = findProgram(enrollment.programId);
+    if (program && !isLocked(program, premiumActive)) {
+      return { program, currentDay: getCurrentDayNumber(program, enrollment) };
+    }
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import { findProgram } from '@/catalog';
 import type { Database } from '@/db/Database';
 import { findEnrollment, saveEnrollment } from '@/db/repositories/enrollmentRepository';
+import { getCurrentDayNumber } from '@/engines/programs';
 import type { SessionRun } from '@/types/run';
 
 type ProgramDayReference = NonNullable<SessionRun['programDay']>;
@@ -11,10 +12,11 @@ export async function activateEnrollment(
   { programId, dayNumber }: ProgramDayReference,
   now: number,
 ): Promise<void> {
+  const program = findProgram(programId);
   const enrollment = await findEnrollment(database, programId);
   if (!enrollment) {
     await saveEnrollment(database, { programId, state: 'active', currentDay: 1, startedAt: now, pausedAt: null });
-  } else if (enrollment.state === 'paused' && enrollment.currentDay === dayNumber) {
+  } else if (program && enrollment.state === 'paused' && getCurrentDayNumber(program, enrollment) === dayNumber) {
     await saveEnrollment(database, { ...enrollment, state: 'active', pausedAt: null });
   }
 }
@@ -26,7 +28,7 @@ export async function advanceEnrollment(
 ): Promise<void> {
   const program = findProgram(programId);
   const enrollment = await findEnrollment(database, programId);
-  if (!program || enrollment?.currentDay !== dayNumber) return;
+  if (!program || !enrollment || getCurrentDayNumber(program, enrollment) !== dayNumber) return;
 
   const isLastDay = dayNumber >= program.days.length;
   await saveEnrollment(
