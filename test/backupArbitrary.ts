@@ -95,6 +95,7 @@ export const backupArbitrary = runs.chain((generatedRuns) =>
       savedForLater: fc.boolean(),
       standardDraft: fc.option(createRecord(draftModel)),
       generationInputs: fc.option(createRecord({ profileKey: text, premiumActive: fc.boolean() })),
+      suggestionKeys: fc.option(createRecord({ ideaKey: text, inputsKey: text })),
     }),
     runs: fc.constant(generatedRuns),
     logs: fc.tuple(...generatedRuns.filter((run) => run.state === 'completed').map(createLog)).map(assignIds),

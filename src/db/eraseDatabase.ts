@@ -1,12 +1,16 @@
 import type { Database } from './Database';
 
-/** Deletes every row of every table but `keptTableNames`. The tables are read from the schema, so none is missed. */
-export async function clearTables(database: Database, keptTableNames: string[] = []): Promise<void> {
+export async function listTableNames(database: Database): Promise<string[]> {
   const tables = await database.getAllAsync<{ name: string }>(
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     [],
   );
-  for (const { name } of tables) {
+  return tables.map(({ name }) => name);
+}
+
+/** Deletes every row of every table but `keptTableNames`. The tables are read from the schema, so none is missed. */
+export async function clearTables(database: Database, keptTableNames: string[] = []): Promise<void> {
+  for (const name of await listTableNames(database)) {
     if (!keptTableNames.includes(name)) await database.execAsync(`DELETE FROM "${name}"`);
   }
 }

@@ -5,8 +5,9 @@ import type { Database } from './Database';
  * expo-sqlite's withTransactionAsync returns no result, and replaces the cause of a failure when its ROLLBACK fails.
  */
 export async function runTransaction<Result>(database: Database, task: () => Promise<Result>): Promise<Result> {
-  await database.execAsync('BEGIN');
   try {
+    // BEGIN fails if an earlier ROLLBACK left its transaction open. The ROLLBACK below then ends that transaction.
+    await database.execAsync('BEGIN');
     const result = await task();
     await database.execAsync('COMMIT');
     return result;

@@ -7,12 +7,11 @@ import type { Database, SqlValue } from './Database';
 const INSERT_BATCH_ROW_COUNT = 100;
 
 type FieldName<Item> = keyof Item & string;
+type Row = Record<string, SqlValue>;
 
 interface TableDefinition<Item> {
   name: string;
-  schema: z.ZodType<Item> & { shape: object };
-  /** The unique field by which a saved record replaces a stored one. */
-  keyField: FieldName<Item>;
+  schema: z.ZodType<Item> & { shape: Record<string, z.ZodType> };
   jsonFields?: FieldName<Item>[];
   booleanFields?: FieldName<Item>[];
 }
@@ -34,18 +33,7 @@ export async function selectRecords<Item>(
   clause = '',
   params: SqlValue[] = [],
 ): Promise<Item[]> {
-  const columns = table.fields.map((field) => `${table.name}.${toColumnName(field)} AS ${field}`);
-  const sql = `SELECT ${columns.join(', ')} FROM ${table.name} ${clause}`;
-  const rows = await database.getAllAsync<Record<string, SqlValue>>(sql, params);
-
-  return rows.flatMap((row) => {
-    try {
-      return [parseRow(table, row)];
-    } catch (error) {
-      logFailure(`Parsing a row of ${table.name}`, error);
-      return [];
-    }
-  });
+  return parseRows(table, await selectRows(database, table, clause, params));
 }
 
 export async function selectFirstRecord<Item>(
@@ -58,7 +46,44 @@ export async function selectFirstRecord<Item>(
   return records[0] ?? null;
 }
 
-/** Inserts `records`, and updates each one whose key is already stored. Throws if a record fails its schema. */
+/** Returns the first `maxCount` records. Unlike with a LIMIT in `clause`, skipped rows do not shorten the result. */
+export async function selectLimitedRecords<Item>(
+  database: Database,
+  table: Table<Item>,
+  maxCount: number,
+  clause: string,
+  params: SqlValue[] = [],
+): Promise<Item[]> {
+  const records: Item[] = [];
+  for (let offset = 0; records.length < maxCount; offset += maxCount) {
+    const rows = await selectRows(database, table, `${clause} LIMIT ? OFFSET ?`, [...params, maxCount, offset]);
+    records.push(...parseRows(table, rows));
+    if (rows.length < maxCount) break;
+  }
+  return records.slice(0, maxCount);
+}
+
+/** Returns the valid fields of the first matching row, even if the row fails its schema. Null when no row matches. */
+export async function selectValidFields<Item>(
+  database: Database,
+  table: Table<Item>,
+  clause = '',
+  params: SqlValue[] = [],
+): Promise<Partial<Item> | null> {
+  const row = (await selectRows(database, table, clause, params)).at(0);
+  if (!row) return null;
+
+  const entries = table.fields.flatMap((field) => {
+    try {
+      return [[field, table.schema.shape[field].parse(decodeField(table, row, field))]];
+    } catch {
+      return [];
+    }
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Inserts `records`. One that repeats a row's unique column updates that row. Throws if one fails its schema. */
 export async function upsertRecords<Item>(database: Database, table: Table<Item>, records: Item[]): Promise<void> {
   const columns = table.fields.map(toColumnName);
   const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
@@ -68,7 +93,7 @@ export async function upsertRecords<Item>(database: Database, table: Table<Item>
     const batch = records.slice(offset, offset + INSERT_BATCH_ROW_COUNT);
     await database.runAsync(
       `INSERT INTO ${table.name} (${columns.join(', ')}) VALUES ${batch.map(() => rowPlaceholder).join(', ')}
-       ON CONFLICT (${toColumnName(table.keyField)}) DO UPDATE SET ${assignments.join(', ')}`,
+       ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`,
       batch.flatMap((record) => toSqlValues(table, table.schema.parse(record))),
     );
   }
@@ -78,11 +103,27 @@ function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-function parseRow<Item>(table: Table<Item>, row: Record<string, SqlValue>): Item {
-  const record: Record<string, unknown> = { ...row };
-  for (const field of table.jsonFields) record[field] = JSON.parse(String(row[field]));
-  for (const field of table.booleanFields) record[field] = row[field] === 1;
-  return table.schema.parse(record);
+function selectRows<Item>(database: Database, table: Table<Item>, clause: string, params: SqlValue[]): Promise<Row[]> {
+  const columns = table.fields.map((field) => `${table.name}.${toColumnName(field)} AS ${field}`);
+  return database.getAllAsync<Row>(`SELECT ${columns.join(', ')} FROM ${table.name} ${clause}`, params);
+}
+
+function parseRows<Item>(table: Table<Item>, rows: Row[]): Item[] {
+  return rows.flatMap((row) => {
+    try {
+      const record: Record<string, unknown> = {};
+      for (const field of table.fields) record[field] = decodeField(table, row, field);
+      return [table.schema.parse(record)];
+    } catch (error) {
+      logFailure(`Parsing a row of ${table.name}`, error);
+      return [];
+    }
+  });
+}
+
+function decodeField<Item>(table: Table<Item>, row: Row, field: FieldName<Item>): unknown {
+  if (table.jsonFields.includes(field)) return JSON.parse(String(row[field]));
+  return table.booleanFields.includes(field) ? row[field] === 1 : row[field];
 }
 
 function toSqlValues<Item>(table: Table<Item>, record: Item): SqlValue[] {

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { logFailure } from '@/utils/logFailure';
 
-export type KeyValueStore = Pick<MMKV, 'getString' | 'set' | 'remove' | 'clearAll'>;
+export type KeyValueStore = Pick<MMKV, 'getString' | 'set' | 'remove' | 'getAllKeys'>;
 
 /** Returns the JSON value at `key`, or null if it is absent or fails `schema`. */
 export function readStoredValue<Value>(store: KeyValueStore, key: string, schema: z.ZodType<Value>): Value | null {

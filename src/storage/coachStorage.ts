@@ -1,27 +1,23 @@
 import { z } from 'zod';
 
-import { coachFiltersSchema } from '@/types/coach';
-import { idSchema, localDateSchema, timestampSchema } from '@/types/common';
+import { type CoachFilters, coachFiltersSchema, NO_COACH_FILTERS } from '@/types/coach';
+import { type LocalDate, localDateSchema, timestampSchema } from '@/types/common';
 
 import { type KeyValueStore, readStoredValue, writeStoredValue } from './KeyValueStore';
 
-const COACH_STATE_KEY = 'coachState';
+const COACH_FILTERS_KEY = 'coachFilters';
 const LEVEL_OFFER_DISMISSED_AT_KEY = 'levelOfferDismissedAt';
 
-/** What the coach sheet last showed. The suggestion's steps are in the plans table. */
-const coachStateSchema = z.object({
-  date: localDateSchema,
-  filters: coachFiltersSchema,
-  suggestion: z.object({ planId: idSchema, ideaKey: z.string(), inputsKey: z.string() }).nullable(),
-});
-export type CoachState = z.infer<typeof coachStateSchema>;
+const datedFiltersSchema = z.object({ date: localDateSchema, filters: coachFiltersSchema });
 
-export function readCoachState(store: KeyValueStore): CoachState | null {
-  return readStoredValue(store, COACH_STATE_KEY, coachStateSchema);
+/** Filters hold only on the date for which they were written. */
+export function readCoachFilters(store: KeyValueStore, date: LocalDate): CoachFilters {
+  const stored = readStoredValue(store, COACH_FILTERS_KEY, datedFiltersSchema);
+  return stored?.date === date ? stored.filters : NO_COACH_FILTERS;
 }
 
-export function writeCoachState(store: KeyValueStore, state: CoachState): void {
-  writeStoredValue(store, COACH_STATE_KEY, state);
+export function writeCoachFilters(store: KeyValueStore, date: LocalDate, filters: CoachFilters): void {
+  writeStoredValue(store, COACH_FILTERS_KEY, { date, filters });
 }
 
 /** Returns 0 when no level offer was dismissed. */

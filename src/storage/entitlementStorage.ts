@@ -2,7 +2,7 @@ import { type EntitlementCache, entitlementCacheSchema } from '@/types/entitleme
 
 import { type KeyValueStore, readStoredValue, writeStoredValue } from './KeyValueStore';
 
-const ENTITLEMENT_CACHE_KEY = 'entitlementCache';
+export const ENTITLEMENT_CACHE_KEY = 'entitlementCache';
 
 export function readEntitlementCache(store: KeyValueStore): EntitlementCache | null {
   return readStoredValue(store, ENTITLEMENT_CACHE_KEY, entitlementCacheSchema);

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { z } from 'zod';
 
 import { type Settings, settingsSchema, type WeightUnit } from '@/types/settings';
 
@@ -7,14 +8,19 @@ import { type KeyValueStore, readStoredValue, writeStoredValue } from './KeyValu
 const SETTINGS_KEY = 'settings';
 const POUND_REGION_CODES = ['US', 'LR', 'MM'];
 
+const soundOptionSchema = z.boolean().catch(true);
+
+/** Gives each missing or corrupt field its default, and keeps the other fields. */
+const storedSettingsSchema = z.object({
+  units: settingsSchema.shape.units.catch(getLocaleWeightUnit),
+  appearance: settingsSchema.shape.appearance.catch('system'),
+  soundDefaults: z
+    .object({ music: soundOptionSchema, cues: soundOptionSchema, haptics: soundOptionSchema })
+    .catch({ music: true, cues: true, haptics: true }),
+});
+
 export function readSettings(store: KeyValueStore): Settings {
-  return (
-    readStoredValue(store, SETTINGS_KEY, settingsSchema) ?? {
-      units: getLocaleWeightUnit(),
-      appearance: 'system',
-      soundDefaults: { music: true, cues: true, haptics: true },
-    }
-  );
+  return readStoredValue(store, SETTINGS_KEY, storedSettingsSchema) ?? storedSettingsSchema.parse({});
 }
 
 export function writeSettings(store: KeyValueStore, settings: Settings): void {

@@ -7,9 +7,14 @@ const WATCH_LINK_KEY = 'watchLink';
 /** The watch resends a completion whose id has left the list. That writes no second log, and acknowledges it again. */
 const MAX_ACKNOWLEDGED_ID_COUNT = 50;
 
+/** A corrupt list must not reset `datasetId`, which would invalidate the completions that the watch has not sent. */
+const storedStateSchema = watchLinkStateSchema.extend({
+  acknowledgedCompletionIds: watchLinkStateSchema.shape.acknowledgedCompletionIds.catch([]),
+});
+
 /** Creates and stores the state on first use. */
 export function ensureWatchLinkState(store: KeyValueStore): WatchLinkState {
-  return readStoredValue(store, WATCH_LINK_KEY, watchLinkStateSchema) ?? resetWatchLinkState(store);
+  return readStoredValue(store, WATCH_LINK_KEY, storedStateSchema) ?? resetWatchLinkState(store);
 }
 
 /** Starts a new `datasetId`, which invalidates every completion from an earlier snapshot. */

@@ -44,5 +44,7 @@ export const sessionPlanSchema = planDraftSchema.extend({
   standardDraft: planDraftSchema.nullable(),
   /** What a daily plan was generated from, to detect a later change. Null for other sources. */
   generationInputs: z.object({ profileKey: z.string(), premiumActive: z.boolean() }).nullable(),
+  /** The idea and the inputs of a coach plan, to detect a later change. Null for other sources. */
+  suggestionKeys: z.object({ ideaKey: z.string(), inputsKey: z.string() }).nullable(),
 });
 export type SessionPlan = z.infer<typeof sessionPlanSchema>;

@@ -35,3 +35,7 @@ export const sessionRunSchema = z.object({
 export type SessionRun = z.infer<typeof sessionRunSchema>;
 
 export type RunProgress = Pick<SessionRun, 'steps' | 'stepIndex' | 'elapsedInStepSec'>;
+
+export function hasValidStepIndex({ steps, stepIndex }: RunProgress): boolean {
+  return stepIndex <= steps.length;
+}

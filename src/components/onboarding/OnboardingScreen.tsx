@@ -4,8 +4,11 @@ import { QuestionFlow } from '@/components/preferences/QuestionFlow';
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { Button, Screen, ScreenTitle, TopBar } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useTask } from '@/hooks/useTask';
 import type { Preferences } from '@/types/profile';
+import { loadCorruptProfile } from '@/usecases/profile/loadCorruptProfile';
 
+import { ProfileRepairScreen } from './ProfileRepairScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -21,9 +24,11 @@ const DEFAULT_PREFERENCES: Preferences = {
 /** Saving the answers creates the profile, at which the root navigator replaces this screen with Today. */
 export function OnboardingScreen() {
   const [stage, setStage] = useState<'welcome' | 'safety' | 'questions'>('welcome');
+  const corruptProfile = useTask(loadCorruptProfile).data;
   const showWelcome = () => setStage('welcome');
   useBackButton(stage === 'safety' ? showWelcome : null);
 
+  if (corruptProfile) return <ProfileRepairScreen preferences={{ ...DEFAULT_PREFERENCES, ...corruptProfile }} />;
   if (stage === 'welcome') return <WelcomeScreen onStart={() => setStage('safety')} />;
   if (stage === 'questions') {
     return <QuestionFlow initialPreferences={DEFAULT_PREFERENCES} onLeave={() => setStage('safety')} />;

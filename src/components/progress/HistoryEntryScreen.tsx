@@ -8,8 +8,10 @@ import {
   Screen,
   ScreenTitle,
   StatTiles,
+  Text,
   TopBar,
 } from '@/components/ui';
+import { listPlayedSteps } from '@/engines/player';
 import { navigateBack } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useAppData';
 import { useBusyAction } from '@/hooks/useBusyAction';
@@ -44,7 +46,6 @@ function HistoryEntry({ log, run, onDeleted }: HistoryDetail & { onDeleted(): vo
   const today = useToday();
   const { runAction } = useBusyAction();
   const [isConfirming, setIsConfirming] = useState(false);
-  const playedStepCount = run.steps.filter((step) => step.playedSec > 0).length;
   const notes = [!log.guided && 'Finished on your watch', log.feedback && FEEDBACK_DESCRIPTIONS[log.feedback]];
 
   function confirmDeletion() {
@@ -64,26 +65,32 @@ function HistoryEntry({ log, run, onDeleted }: HistoryDetail & { onDeleted(): vo
     <Screen header={<TopBar actions={deleteButton} />}>
       <ScreenTitle
         overline={formatRelativeDate(log.date, today)}
-        title={run.title}
+        title={log.title}
         subtitle={notes.filter(Boolean).join(' · ') || undefined}
       />
       <StatTiles
         stats={[
           { value: formatMinutes(log.activeMinutes), label: 'active min' },
           { value: formatNumber(log.kcalEstimate), label: 'kcal approx.' },
-          { value: formatNumber(playedStepCount), label: playedStepCount === 1 ? 'step' : 'steps' },
+          ...(run ? [createStepCountStat(listPlayedSteps(run.steps).length)] : []),
         ]}
       />
-      <ListGroup title="Movements">
-        {run.steps.map((step, stepIndex) => (
-          <PlayedStepRow key={stepIndex} step={step} />
-        ))}
-      </ListGroup>
+      {run ? (
+        <ListGroup title="Movements">
+          {run.steps.map((step, stepIndex) => (
+            <PlayedStepRow key={stepIndex} step={step} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Text color="textSecondary">
+          This session’s movements couldn’t be read. It still counts toward your progress.
+        </Text>
+      )}
       <ConfirmSheet
         visible={isConfirming}
         title="Delete this session?"
         message={`It will no longer count toward your totals or your streak. Your milestones stay${
-          run.countsTowardQuota ? ', and the free session stays used' : ''
+          run?.countsTowardQuota ? ', and the free session stays used' : ''
         }.`}
         confirmLabel="Delete session"
         cancelLabel="Keep it"
@@ -93,4 +100,8 @@ function HistoryEntry({ log, run, onDeleted }: HistoryDetail & { onDeleted(): vo
       />
     </Screen>
   );
+}
+
+function createStepCountStat(stepCount: number) {
+  return { value: formatNumber(stepCount), label: stepCount === 1 ? 'step' : 'steps' };
 }

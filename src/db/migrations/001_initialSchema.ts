@@ -31,7 +31,8 @@ export const INITIAL_SCHEMA = `
     saved_for_later INTEGER NOT NULL,
     steps TEXT NOT NULL,
     standard_draft TEXT,
-    generation_inputs TEXT
+    generation_inputs TEXT,
+    suggestion_keys TEXT
   );
 
   CREATE TABLE runs (

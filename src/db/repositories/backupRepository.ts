@@ -1,7 +1,7 @@
 import type { Backup } from '@/engines/backup';
 
 import type { Database } from '../Database';
-import { clearTables } from '../eraseDatabase';
+import { clearTables, listTableNames } from '../eraseDatabase';
 import { selectRecords, type Table, upsertRecords } from '../table';
 import { coachRerollTable } from './coachRerollRepository';
 import { enrollmentTable } from './enrollmentRepository';
@@ -38,6 +38,14 @@ export async function readBackupRecords(database: Database): Promise<BackupRecor
     reminders: (await selectAll(reminderTable)).map(({ notificationIds, ...reminder }) => reminder),
     coachRerollCounts: await selectAll(coachRerollTable),
   };
+}
+
+/** Returns the number of corrupt rows, and logs of corrupt runs, that `records` leaves out. */
+export async function countOmittedRows(database: Database, records: BackupRecords): Promise<number> {
+  const tableNames = (await listTableNames(database)).filter((name) => name !== weightTable.name);
+  const sumSql = tableNames.map((name) => `(SELECT count(*) FROM "${name}")`).join(' + ');
+  const [{ rowCount }] = await database.getAllAsync<{ rowCount: number }>(`SELECT ${sumSql} AS rowCount`, []);
+  return rowCount - Object.values(records).flat().length;
 }
 
 /** Replaces the content of every table except the weight entries. */

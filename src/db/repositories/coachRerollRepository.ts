@@ -7,7 +7,6 @@ import { defineTable, selectFirstRecord, upsertRecords } from '../table';
 export const coachRerollTable = defineTable({
   name: 'coach_reroll_counts',
   schema: coachRerollCountSchema,
-  keyField: 'date',
 });
 
 export async function getRerollCount(database: Database, date: LocalDate): Promise<number> {

@@ -6,7 +6,6 @@ import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '..
 export const enrollmentTable = defineTable({
   name: 'enrollments',
   schema: programEnrollmentSchema,
-  keyField: 'programId',
 });
 
 export function findEnrollment(database: Database, programId: string): Promise<ProgramEnrollment | null> {

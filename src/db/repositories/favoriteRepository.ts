@@ -3,7 +3,7 @@ import { type Favorite, favoriteSchema } from '@/types/favorite';
 import type { Database } from '../Database';
 import { defineTable, selectRecords, upsertRecords } from '../table';
 
-export const favoriteTable = defineTable({ name: 'favorites', schema: favoriteSchema, keyField: 'movementId' });
+export const favoriteTable = defineTable({ name: 'favorites', schema: favoriteSchema });
 
 export function listFavorites(database: Database): Promise<Favorite[]> {
   return selectRecords(database, favoriteTable);

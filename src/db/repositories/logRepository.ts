@@ -3,7 +3,7 @@ import { type Feedback, type WorkoutLog, workoutLogSchema } from '@/types/log';
 
 import type { Database } from '../Database';
 import { selectDates } from '../selectDates';
-import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '../table';
+import { defineTable, selectFirstRecord, selectLimitedRecords, selectRecords, upsertRecords } from '../table';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, completed_at DESC';
 const SELECT_TOTALS = 'SELECT count(*) AS sessionCount, total(active_minutes) AS activeMinutes FROM logs';
@@ -11,7 +11,6 @@ const SELECT_TOTALS = 'SELECT count(*) AS sessionCount, total(active_minutes) AS
 export const logTable = defineTable({
   name: 'logs',
   schema: workoutLogSchema,
-  keyField: 'id',
   jsonFields: ['styles'],
   booleanFields: ['guided'],
 });
@@ -34,14 +33,10 @@ export function listLogsFrom(database: Database, startDate: LocalDate): Promise<
   return selectRecords(database, logTable, `WHERE date >= ? ${NEWEST_FIRST}`, [startDate]);
 }
 
-export function listNewestLogs(database: Database, maxCount: number): Promise<WorkoutLog[]> {
-  return selectRecords(database, logTable, `${NEWEST_FIRST} LIMIT ?`, [maxCount]);
-}
-
 /** Returns the newest answers to sessions completed after `timestamp`. An unanswered session does not count. */
 export async function listNewestFeedback(database: Database, maxCount: number, timestamp: number): Promise<Feedback[]> {
-  const clause = `WHERE feedback IS NOT NULL AND completed_at > ? ${NEWEST_FIRST} LIMIT ?`;
-  const logs = await selectRecords(database, logTable, clause, [timestamp, maxCount]);
+  const clause = `WHERE feedback IS NOT NULL AND completed_at > ? ${NEWEST_FIRST}`;
+  const logs = await selectLimitedRecords(database, logTable, maxCount, clause, [timestamp]);
   return logs.flatMap((log) => log.feedback ?? []);
 }
 
@@ -61,9 +56,11 @@ export async function getProgramLogTotals(
   programId: string,
   timestamp: number,
 ): Promise<LogTotals> {
+  // json_extract throws on malformed JSON, so one corrupt run would fail the whole query.
   const [totals] = await database.getAllAsync<LogTotals>(
     `${SELECT_TOTALS} JOIN runs ON runs.id = logs.run_id
-     WHERE json_extract(runs.program_day, '$.programId') = ? AND logs.completed_at >= ?`,
+     WHERE CASE WHEN json_valid(runs.program_day) THEN json_extract(runs.program_day, '$.programId') END = ?
+       AND logs.completed_at >= ?`,
     [programId, timestamp],
   );
   return totals;

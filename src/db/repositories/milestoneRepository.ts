@@ -3,7 +3,7 @@ import { type Milestone, milestoneSchema } from '@/types/milestone';
 import type { Database } from '../Database';
 import { defineTable, selectRecords, upsertRecords } from '../table';
 
-export const milestoneTable = defineTable({ name: 'milestones', schema: milestoneSchema, keyField: 'kind' });
+export const milestoneTable = defineTable({ name: 'milestones', schema: milestoneSchema });
 
 export function listMilestones(database: Database): Promise<Milestone[]> {
   return selectRecords(database, milestoneTable, 'ORDER BY earned_at');

@@ -8,8 +8,7 @@ import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '..
 export const planTable = defineTable({
   name: 'plans',
   schema: sessionPlanSchema,
-  keyField: 'id',
-  jsonFields: ['steps', 'standardDraft', 'generationInputs'],
+  jsonFields: ['steps', 'standardDraft', 'generationInputs', 'suggestionKeys'],
   booleanFields: ['savedForLater'],
 });
 
@@ -26,10 +25,9 @@ export function listSavedPlans(database: Database): Promise<SessionPlan[]> {
   return selectRecords(database, planTable, 'WHERE saved_for_later = 1 ORDER BY date DESC, rowid DESC');
 }
 
-export async function countSavedPlans(database: Database): Promise<number> {
-  const sql = 'SELECT count(*) AS planCount FROM plans WHERE saved_for_later = 1';
-  const [{ planCount }] = await database.getAllAsync<{ planCount: number }>(sql, []);
-  return planCount;
+/** Returns the coach plan that was inserted last, which is the current suggestion. */
+export function findNewestCoachPlan(database: Database): Promise<SessionPlan | null> {
+  return selectFirstRecord(database, planTable, "WHERE source = 'coach' ORDER BY rowid DESC LIMIT 1");
 }
 
 export function savePlan(database: Database, plan: SessionPlan): Promise<void> {

@@ -1,18 +1,22 @@
 import { type Profile, profileSchema } from '@/types/profile';
 
 import type { Database } from '../Database';
-import { defineTable, selectFirstRecord, upsertRecords } from '../table';
+import { defineTable, selectFirstRecord, selectValidFields, upsertRecords } from '../table';
 
 export const profileTable = defineTable({
   name: 'profiles',
   schema: profileSchema,
-  keyField: 'id',
   jsonFields: ['goals', 'preferredDays', 'likedStyles', 'avoidedStyles', 'cautionAreas', 'hiddenMovementIds'],
 });
 
-/** Returns null before onboarding. */
+/** Returns null before onboarding, and when the row is corrupt. */
 export function findProfile(database: Database): Promise<Profile | null> {
   return selectFirstRecord(database, profileTable);
+}
+
+/** Returns the fields that are valid, also of a corrupt row. Returns null only before onboarding. */
+export function findProfileFields(database: Database): Promise<Partial<Profile> | null> {
+  return selectValidFields(database, profileTable);
 }
 
 export async function getProfile(database: Database): Promise<Profile> {
@@ -21,6 +25,8 @@ export async function getProfile(database: Database): Promise<Profile> {
   return profile;
 }
 
-export function saveProfile(database: Database, profile: Profile): Promise<void> {
-  return upsertRecords(database, profileTable, [profile]);
+/** Leaves one row, also when the stored row's id is corrupt. */
+export async function saveProfile(database: Database, profile: Profile): Promise<void> {
+  await upsertRecords(database, profileTable, [profile]);
+  await database.runAsync('DELETE FROM profiles WHERE id IS NOT ?', [profile.id]);
 }

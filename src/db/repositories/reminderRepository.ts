@@ -6,7 +6,6 @@ import { defineTable, selectRecords, upsertRecords } from '../table';
 export const reminderTable = defineTable({
   name: 'reminders',
   schema: reminderSchema,
-  keyField: 'kind',
   jsonFields: ['weekdays', 'notificationIds'],
   booleanFields: ['enabled'],
 });

@@ -6,7 +6,6 @@ import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '..
 export const routineTable = defineTable({
   name: 'routines',
   schema: routineSchema,
-  keyField: 'id',
   jsonFields: ['steps'],
 });
 

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/types/common';
-import { type SessionRun, sessionRunSchema } from '@/types/run';
+import { hasValidStepIndex, type SessionRun, sessionRunSchema } from '@/types/run';
 
 import type { Database } from '../Database';
 import { selectDates } from '../selectDates';
@@ -9,8 +9,7 @@ const IS_UNFINISHED = "state IN ('in_progress', 'paused')";
 
 export const runTable = defineTable({
   name: 'runs',
-  schema: sessionRunSchema,
-  keyField: 'id',
+  schema: sessionRunSchema.refine(hasValidStepIndex, 'stepIndex exceeds steps.length'),
   jsonFields: ['steps', 'programDay'],
   booleanFields: ['countsTowardQuota'],
 });
@@ -32,8 +31,9 @@ export function listRunsLoggedFrom(database: Database, startDate: LocalDate): Pr
   return selectRecords(database, runTable, 'JOIN logs ON logs.run_id = runs.id WHERE logs.date >= ?', [startDate]);
 }
 
-export async function hasRunForPlan(database: Database, planId: string): Promise<boolean> {
-  return (await database.getFirstAsync('SELECT 1 FROM runs WHERE plan_id = ? LIMIT 1', [planId])) !== null;
+export async function hasUnfinishedOrLoggedRun(database: Database, planId: string): Promise<boolean> {
+  const sql = `SELECT 1 FROM runs WHERE plan_id = ? AND (${IS_UNFINISHED} OR id IN (SELECT run_id FROM logs)) LIMIT 1`;
+  return (await database.getFirstAsync(sql, [planId])) !== null;
 }
 
 /** Returns one start date for each run that counts toward the quota, from `startDate` on, or from the first run. */

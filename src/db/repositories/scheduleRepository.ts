@@ -7,7 +7,6 @@ import { defineTable, selectRecords, upsertRecords } from '../table';
 export const scheduleTable = defineTable({
   name: 'schedules',
   schema: scheduleSchema,
-  keyField: 'startDate',
   jsonFields: ['preferredDays'],
 });
 

@@ -2,12 +2,12 @@ import type { LocalDate } from '@/types/common';
 import { type WeightEntry, weightEntrySchema } from '@/types/weight';
 
 import type { Database } from '../Database';
-import { defineTable, selectFirstRecord, selectRecords, upsertRecords } from '../table';
+import { defineTable, selectFirstRecord, selectLimitedRecords, selectRecords, upsertRecords } from '../table';
 
-export const weightTable = defineTable({ name: 'weight_entries', schema: weightEntrySchema, keyField: 'date' });
+export const weightTable = defineTable({ name: 'weight_entries', schema: weightEntrySchema });
 
-export function findNewestWeightEntry(database: Database): Promise<WeightEntry | null> {
-  return selectFirstRecord(database, weightTable, 'ORDER BY date DESC LIMIT 1');
+export async function findNewestWeightEntry(database: Database): Promise<WeightEntry | null> {
+  return (await listNewestWeightEntries(database, 1)).at(0) ?? null;
 }
 
 export function findWeightEntryOnDate(database: Database, date: LocalDate): Promise<WeightEntry | null> {
@@ -15,7 +15,7 @@ export function findWeightEntryOnDate(database: Database, date: LocalDate): Prom
 }
 
 export function listNewestWeightEntries(database: Database, maxCount: number): Promise<WeightEntry[]> {
-  return selectRecords(database, weightTable, 'ORDER BY date DESC LIMIT ?', [maxCount]);
+  return selectLimitedRecords(database, weightTable, maxCount, 'ORDER BY date DESC');
 }
 
 /** Returns the entries from `startDate` on, or from the first one, oldest first. */

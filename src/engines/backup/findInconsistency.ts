@@ -1,3 +1,5 @@
+import { hasValidStepIndex } from '@/types/run';
+
 import type { Backup, BackupLocation, BackupSection } from './backupSchema';
 
 /** Returns the first record that breaks a rule between fields or records, or null when `backup` is consistent. */
@@ -7,7 +9,7 @@ export function findInconsistency(backup: Backup): BackupLocation | null {
     ['schedules', findDuplicateIndex(backup.schedules, 'startDate')],
     ['plans', findDuplicateIndex(backup.plans, 'id')],
     ['runs', findDuplicateIndex(backup.runs, 'id')],
-    ['runs', backup.runs.findIndex((run) => run.stepIndex > run.steps.length)],
+    ['runs', backup.runs.findIndex((run) => !hasValidStepIndex(run))],
     ['logs', findDuplicateIndex(backup.logs, 'id')],
     ['logs', findDuplicateIndex(backup.logs, 'runId')],
     ['logs', backup.logs.findIndex((log) => !runIds.has(log.runId))],

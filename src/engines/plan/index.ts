@@ -2,7 +2,7 @@ export { generateEmphasizedPlan, type PlanEmphasis } from './emphasizedPlan';
 export { getOfferedLevel, LEVEL_OFFER_ANSWER_COUNT } from './feedback';
 export { generateSessionPlan } from './generateSessionPlan';
 export { FOCUS_NOUNS, GOAL_NOUNS, STYLE_NOUNS } from './phrases';
-export { listNarrowingSettings, type NarrowingSetting } from './pool';
+export { areStepsInPool, listNarrowingSettings, type NarrowingSetting } from './pool';
 export {
   getCoverMovementId,
   getSessionIntensity,

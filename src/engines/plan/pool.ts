@@ -1,5 +1,6 @@
 import { MOVEMENTS } from '@/catalog/movements';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
+import type { Step } from '@/types/plan';
 
 import { loadsWrists } from './stepRules';
 import type { PlanConstraints, PlanProfile } from './types';
@@ -34,6 +35,11 @@ function groupByPhase(movements: Movement[]): MovementPool {
 
 export function createPool(constraints: PlanConstraints): MovementPool {
   return groupByPhase(listAllowedMovements(constraints, NARROWING_SETTINGS));
+}
+
+export function areStepsInPool(steps: readonly Step[], constraints: PlanConstraints): boolean {
+  const allowedIds = new Set(listAllowedMovements(constraints, NARROWING_SETTINGS).map(({ id }) => id));
+  return steps.every((step) => allowedIds.has(step.movementId));
 }
 
 /** The main phase can reach any length in rounds once it has two different steps, one of which rests the wrists. */

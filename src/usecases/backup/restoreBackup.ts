@@ -1,19 +1,23 @@
 import { replaceBackupRecords } from '@/db/repositories/backupRepository';
 import type { Backup } from '@/engines/backup';
-import { writeSettings } from '@/storage/settingsStorage';
+import { readSettings, writeSettings } from '@/storage/settingsStorage';
 
-import type { Dependencies } from '../Dependencies';
+import { commitChange, type Dependencies } from '../Dependencies';
 
 /**
  * Replaces the stored data in one transaction. Weight entries and the entitlement cache stay.
  * The refresh cancels the replaced reminders' notifications and schedules those of `backup`.
  */
 export async function restoreBackup(dependencies: Dependencies, backup: Backup): Promise<void> {
-  await dependencies.databaseQueue.write((database) => replaceBackupRecords(database, backup));
+  const { keyValueStore } = dependencies;
+  const previousSettings = readSettings(keyValueStore);
+  // The settings are written first because they can be reverted, and a committed transaction cannot.
+  writeSettings(keyValueStore, backup.settings);
   try {
-    writeSettings(dependencies.keyValueStore, backup.settings);
-  } finally {
-    dependencies.refreshDerivedData();
+    await commitChange(dependencies, (database) => replaceBackupRecords(database, backup));
+  } catch (error) {
+    writeSettings(keyValueStore, previousSettings);
+    throw error;
   }
 }
 

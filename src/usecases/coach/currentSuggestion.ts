@@ -1,10 +1,10 @@
 import type { Database } from '@/db/Database';
 import { getRerollCount } from '@/db/repositories/coachRerollRepository';
-import { deletePlan, findPlan, savePlan } from '@/db/repositories/planRepository';
+import { deletePlan, findNewestCoachPlan, savePlan } from '@/db/repositories/planRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { type CoachContext, listCoachIdeas, type Suggestion, suggestSession } from '@/engines/coach';
 import { createId } from '@/services/randomValues';
-import { readCoachState, writeCoachState } from '@/storage/coachStorage';
+import { readCoachFilters } from '@/storage/coachStorage';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 import { type CoachFilters, NO_COACH_FILTERS } from '@/types/coach';
 import type { SessionPlan } from '@/types/plan';
@@ -20,7 +20,6 @@ export interface StoredSuggestion extends Suggestion {
 /** What the steps of one coach transaction share. */
 export interface CoachScope {
   database: Database;
-  store: KeyValueStore;
   coachContext: CoachContext;
   filters: CoachFilters;
   rerollCount: number;
@@ -34,30 +33,27 @@ export async function loadCoachScope(
   context: RequestContext,
 ): Promise<CoachScope> {
   const { today, entitlement } = context;
-  const state = readCoachState(store);
-  const filters = state?.date === today && entitlement.premiumActive ? state.filters : NO_COACH_FILTERS;
+  const filters = entitlement.premiumActive ? readCoachFilters(store, today) : NO_COACH_FILTERS;
   const coachContext = await loadCoachContext(database, context);
   const profileKey = createProfileKey(await getProfile(database));
   const historyKey = coachContext.weekSessions.map(({ date, feedback }) => [date, feedback]);
   const inputsKey = JSON.stringify([today, profileKey, entitlement.premiumActive, filters, historyKey]);
-  return { database, store, coachContext, filters, inputsKey, rerollCount: await getRerollCount(database, today) };
+  return { database, coachContext, filters, inputsKey, rerollCount: await getRerollCount(database, today) };
 }
 
 /** Returns the stored suggestion while its inputs are unchanged and its reason is still true. */
 async function findValidSuggestion(scope: CoachScope): Promise<StoredSuggestion | null> {
-  const stored = readCoachState(scope.store)?.suggestion;
-  const plan = stored?.inputsKey === scope.inputsKey ? await findPlan(scope.database, stored.planId) : null;
-  if (!stored || !plan) return null;
+  const plan = await findNewestCoachPlan(scope.database);
+  if (plan?.suggestionKeys?.inputsKey !== scope.inputsKey) return null;
   const isReasonTrue = listCoachIdeas(scope.coachContext, scope.filters).some(({ reason }) => reason === plan.reason);
-  return isReasonTrue ? { ideaKey: stored.ideaKey, draft: plan } : null;
+  return isReasonTrue ? { ideaKey: plan.suggestionKeys.ideaKey, draft: plan } : null;
 }
 
 /** Stores `suggestion` as the current one, and deletes the plan of its predecessor unless that is saved. */
 export async function replaceSuggestion(scope: CoachScope, { ideaKey, draft }: Suggestion): Promise<StoredSuggestion> {
-  const { database, store, filters, inputsKey } = scope;
+  const { database, inputsKey } = scope;
   const { date } = scope.coachContext.planRequest;
-  const previous = readCoachState(store)?.suggestion;
-  const previousPlan = previous && (await findPlan(database, previous.planId));
+  const previousPlan = await findNewestCoachPlan(database);
   if (previousPlan && !previousPlan.savedForLater) await deletePlan(database, previousPlan.id);
 
   const plan: SessionPlan = {
@@ -69,10 +65,9 @@ export async function replaceSuggestion(scope: CoachScope, { ideaKey, draft }: S
     savedForLater: false,
     standardDraft: null,
     generationInputs: null,
+    suggestionKeys: { ideaKey, inputsKey },
   };
   await savePlan(database, plan);
-  // If the transaction fails, this names a plan that does not exist, and the next load replaces it.
-  writeCoachState(store, { date, filters, suggestion: { planId: plan.id, ideaKey, inputsKey } });
   return { ideaKey, draft: plan };
 }
 

@@ -1,4 +1,4 @@
-import { countSavedPlans, listSavedPlans } from '@/db/repositories/planRepository';
+import { listSavedPlans } from '@/db/repositories/planRepository';
 import { hasLockedStep } from '@/engines/access';
 import type { SessionPlan } from '@/types/plan';
 
@@ -23,6 +23,6 @@ export function loadSavedSessions(dependencies: Dependencies): Promise<SavedSess
   });
 }
 
-export function loadSavedSessionCount(dependencies: Dependencies): Promise<number> {
-  return dependencies.databaseQueue.read(countSavedPlans);
+export async function loadSavedSessionCount(dependencies: Dependencies): Promise<number> {
+  return (await dependencies.databaseQueue.read(listSavedPlans)).length;
 }

@@ -1,4 +1,4 @@
-import { readCoachState, writeCoachState } from '@/storage/coachStorage';
+import { writeCoachFilters } from '@/storage/coachStorage';
 import type { CoachFilters } from '@/types/coach';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
@@ -8,8 +8,7 @@ export function setCoachFilters(dependencies: Dependencies, filters: CoachFilter
   const { today, entitlement } = createRequestContext(dependencies);
   if (!entitlement.premiumActive) return 'premium_required';
 
-  const suggestion = readCoachState(dependencies.keyValueStore)?.suggestion ?? null;
-  writeCoachState(dependencies.keyValueStore, { date: today, filters, suggestion });
+  writeCoachFilters(dependencies.keyValueStore, today, filters);
   dependencies.refreshDerivedData();
   return 'saved';
 }

@@ -1,5 +1,5 @@
 import { clearTables, purgeDeletedRows } from '@/db/eraseDatabase';
-import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
+import { ENTITLEMENT_CACHE_KEY } from '@/storage/entitlementStorage';
 
 import type { Dependencies } from '../Dependencies';
 import { clearWidgetsAndWatch } from '../snapshot/publishSnapshot';
@@ -30,7 +30,7 @@ export async function deleteAllData(dependencies: Dependencies): Promise<void> {
 }
 
 async function clearKeyValueStore({ keyValueStore }: Dependencies): Promise<void> {
-  const entitlementCache = readEntitlementCache(keyValueStore);
-  keyValueStore.clearAll();
-  if (entitlementCache) writeEntitlementCache(keyValueStore, entitlementCache);
+  for (const key of keyValueStore.getAllKeys()) {
+    if (key !== ENTITLEMENT_CACHE_KEY) keyValueStore.remove(key);
+  }
 }

@@ -1,8 +1,8 @@
 import type { Database } from '@/db/Database';
 import { deletePlan, findPlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
 import { findProfile, getProfile } from '@/db/repositories/profileRepository';
-import { hasRunForPlan } from '@/db/repositories/runRepository';
-import { generateSessionPlan, listSessionStyles, type RecentSession } from '@/engines/plan';
+import { hasUnfinishedOrLoggedRun } from '@/db/repositories/runRepository';
+import { areStepsInPool, generateSessionPlan, listSessionStyles, type RecentSession } from '@/engines/plan';
 import { isPreferredDate } from '@/engines/schedule';
 import type { LocalDate } from '@/types/common';
 import type { SessionPlan } from '@/types/plan';
@@ -42,9 +42,10 @@ export async function ensureDailyPlan(
   date: LocalDate,
 ): Promise<SessionPlan | null> {
   const id = getDailyPlanId(date);
-  const profileKey = createProfileKey(await getProfile(database));
+  const profile = await getProfile(database);
   const storedPlan = await findPlan(database, id);
-  if (storedPlan && (isCurrent(storedPlan, profileKey, context) || (await hasRunForPlan(database, id)))) {
+  // After an abandoned run, Start makes a new run, whose plan must satisfy the current profile and entitlement.
+  if (storedPlan && (isCurrent(storedPlan, profile, context) || (await hasUnfinishedOrLoggedRun(database, id)))) {
     return storedPlan;
   }
 
@@ -66,7 +67,8 @@ export async function ensureDailyPlan(
     variant: 'standard',
     savedForLater: false,
     standardDraft: null,
-    generationInputs: { profileKey, premiumActive: request.premiumActive },
+    generationInputs: { profileKey: createProfileKey(profile), premiumActive: request.premiumActive },
+    suggestionKeys: null,
   };
   await savePlan(database, plan);
   return plan;
@@ -79,8 +81,14 @@ export function createProfileKey(profile: Profile): string {
   return JSON.stringify([profile.level, profile.minutesPerDay, ...sets]);
 }
 
-function isCurrent({ generationInputs }: SessionPlan, profileKey: string, { entitlement }: RequestContext): boolean {
-  if (generationInputs?.profileKey !== profileKey) return false;
+function isCurrent(
+  { generationInputs, steps }: SessionPlan,
+  profile: Profile,
+  { entitlement }: RequestContext,
+): boolean {
+  if (generationInputs?.profileKey !== createProfileKey(profile)) return false;
+  // An update can change the catalog, and a variant or a swap can date from other answers.
+  if (!areStepsInPool(steps, { profile, premiumActive: generationInputs.premiumActive })) return false;
   // A subscription that renewed while the app was closed looks expired until the store answers.
   return entitlement.checkPending || generationInputs.premiumActive === entitlement.premiumActive;
 }

@@ -1,5 +1,5 @@
 import {
-  findLog,
+  findHistoryEntry,
   type HistoryEntry,
   listHistoryEntriesInRange,
   listNewestHistoryEntries,
@@ -8,7 +8,6 @@ import { findRun } from '@/db/repositories/runRepository';
 import { getCoverMovementId } from '@/engines/plan';
 import { shiftMonth, sumActiveMinutes } from '@/engines/progress';
 import type { LocalDate } from '@/types/common';
-import type { WorkoutLog } from '@/types/log';
 import type { SessionRun } from '@/types/run';
 
 import type { Dependencies } from '../Dependencies';
@@ -20,8 +19,9 @@ interface MonthActivity {
 }
 
 export interface HistoryDetail {
-  log: WorkoutLog;
-  run: SessionRun;
+  log: HistoryEntry;
+  /** Null when the run's row is corrupt. */
+  run: SessionRun | null;
 }
 
 export function loadNewestHistoryEntries(dependencies: Dependencies, maxCount: number): Promise<HistoryEntry[]> {
@@ -37,9 +37,8 @@ export function loadMonthActivity(dependencies: Dependencies, monthStart: LocalD
 
 export function loadHistoryDetail(dependencies: Dependencies, logId: string): Promise<HistoryDetail | null> {
   return dependencies.databaseQueue.read(async (database) => {
-    const log = await findLog(database, logId);
-    const run = log && (await findRun(database, log.runId));
-    return log && run ? { log, run } : null;
+    const log = await findHistoryEntry(database, logId);
+    return log && { log, run: await findRun(database, log.runId) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { findProfile } from '@/db/repositories/profileRepository';
+import { findProfileFields } from '@/db/repositories/profileRepository';
 import { findRun } from '@/db/repositories/runRepository';
 import { ensureWatchLinkState } from '@/storage/watchLinkStorage';
 import type { SessionRun } from '@/types/run';
@@ -11,7 +11,7 @@ import { recordCompletedRun } from '../runs/recordCompletedRun';
 export async function recordWatchCompletion(dependencies: Dependencies, completion: WatchCompletion): Promise<void> {
   const isRecorded = await dependencies.databaseQueue.write(async (database) => {
     const { datasetId } = ensureWatchLinkState(dependencies.keyValueStore);
-    if (completion.datasetId !== datasetId || !(await findProfile(database))) return false;
+    if (completion.datasetId !== datasetId || !(await findProfileFields(database))) return false;
     if (await findRun(database, completion.id)) return false;
 
     await recordCompletedRun(database, createRequestContext(dependencies), {

@@ -54,7 +54,7 @@ test('deletes the temporary exports', async () => {
 test('reports a failed step after running the others', async () => {
   await exportBackup(dependencies);
   dependencies.refreshDerivedData.mockClear();
-  dependencies.keyValueStore.clearAll = () => {
+  dependencies.keyValueStore.remove = () => {
     throw new Error('storage failure');
   };
 
