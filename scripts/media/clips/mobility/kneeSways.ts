@@ -5,7 +5,7 @@ import { supineKneesBent } from '../basePoses';
 
 const centered = extendPose(supineKneesBent, {
   pelvis: { pitch: -92 },
-  neck: { flex: 10 },
+  neck: { flex: 9 },
   arms: { abduct: 26, pronate: 88, wrist: -1 },
   legs: { flex: 50, abduct: -1, knee: 115, ankle: -27 },
 });
@@ -24,7 +24,7 @@ const kneesLeft: Pose = {
 export const kneeSways: Clip = {
   id: 'knee-sways',
   base: centered,
-  camera: { azimuth: 36, elevation: 26 },
+  camera: { azimuth: 14, elevation: 36 },
   posterSec: 5.4,
   keyframes: [
     { transitionSec: 1.6, breath: 'exhaled' },

@@ -9,25 +9,25 @@ const centered = extendPose(standing, {
   legs: { flex: 2, abduct: 3, rotate: 8, knee: 10, ankle: 8, invert: 3 },
 });
 const turnedLeft: Pose = {
-  pelvis: { turn: 106 },
-  lumbar: { twist: 10 },
-  thoracic: { twist: 34 },
+  pelvis: { turn: 104 },
+  lumbar: { twist: 12 },
+  thoracic: { twist: 42 },
   neck: { twist: 26 },
-  leftArm: { flex: -38, abduct: 18, rotate: -72, elbow: 66 },
-  rightArm: { flex: 38, abduct: 4, rotate: -66, elbow: 78 },
-  leftLeg: { flex: 3, abduct: 8, rotate: -9, knee: 7, ankle: 4, invert: 7 },
-  rightLeg: { abduct: 0, rotate: 24, knee: 14, ankle: 12, invert: -1 },
+  leftArm: { flex: -46, abduct: 20, rotate: -66, elbow: 36 },
+  rightArm: { flex: 52, abduct: 10, rotate: -66, elbow: 52 },
+  leftLeg: { flex: 3, abduct: 8, rotate: -7, knee: 7, ankle: 5, invert: 7 },
+  rightLeg: { abduct: 0, rotate: 22, knee: 14, ankle: 12, invert: -1 },
 };
 
 export const standingTwist: Clip = {
   id: 'standing-twist',
   base: centered,
   camera: { azimuth: 88, elevation: 8 },
-  posterSec: 1.2,
+  posterSec: 1.3,
   keyframes: [
-    { transitionSec: 1.2, breath: 'inhaled' },
-    { ...turnedLeft, holdSec: 0.2, transitionSec: 1.2, breath: 'exhaled' },
-    { transitionSec: 1.2, breath: 'inhaled' },
-    { ...mirrorTurnedPose(centered, turnedLeft), holdSec: 0.2, transitionSec: 1.2, breath: 'exhaled' },
+    { transitionSec: 1.3, breath: 'inhaled' },
+    { ...turnedLeft, holdSec: 0.2, transitionSec: 1.3, breath: 'exhaled' },
+    { transitionSec: 1.3, breath: 'inhaled' },
+    { ...mirrorTurnedPose(centered, turnedLeft), holdSec: 0.2, transitionSec: 1.3, breath: 'exhaled' },
   ],
 };
