@@ -3,8 +3,11 @@ import '@expo/metro-runtime';
 import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 
+import { addClickTimestamps } from './addClickTimestamps';
 import { createDevServices } from './devServices';
 import { DevPanel } from './panel/DevPanel';
+
+addClickTimestamps();
 
 const services = createDevServices();
 

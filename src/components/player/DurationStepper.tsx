@@ -17,6 +17,7 @@ export function DurationStepper({ sec, onAdjust }: DurationStepperProps) {
       <IconButton
         icon="minus"
         label={`Shorten this step by ${INCREMENT_SEC} seconds`}
+        repeatable
         disabled={sec <= MIN_STEP_SEC}
         onPress={() => onAdjust(-INCREMENT_SEC)}
       />
@@ -26,6 +27,7 @@ export function DurationStepper({ sec, onAdjust }: DurationStepperProps) {
       <IconButton
         icon="plus"
         label={`Lengthen this step by ${INCREMENT_SEC} seconds`}
+        repeatable
         disabled={sec >= MAX_STEP_SEC}
         onPress={() => onAdjust(INCREMENT_SEC)}
       />

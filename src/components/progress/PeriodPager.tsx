@@ -43,10 +43,17 @@ export function PeriodPager({
       <IconButton
         icon="chevron-left"
         label={`Previous ${periodName}`}
+        repeatable
         disabled={!hasPrevious}
         onPress={() => onShift(-1)}
       />
-      <IconButton icon="chevron-right" label={`Next ${periodName}`} disabled={!hasNext} onPress={() => onShift(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${periodName}`}
+        repeatable
+        disabled={!hasNext}
+        onPress={() => onShift(1)}
+      />
     </Row>
   );
 }
