@@ -4,7 +4,7 @@ import { parseBackup } from '@/engines/backup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 
 import { BACKUP_TEXT } from '../backupFixture';
-import { renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 import { createTestDependencies } from '../testDependencies';
 
 /** Returns a backup of a release with other movements, another program, and more days in a known program. */
@@ -21,20 +21,41 @@ function createBackupOfAnotherCatalog() {
   };
 }
 
+async function renderRestoredApp(url) {
+  const dependencies = await createTestDependencies({ premium: true });
+  await restoreBackup(dependencies, createBackupOfAnotherCatalog());
+  await renderApp(dependencies, url);
+}
+
 test.each([
   ['/', 'Good morning'],
   ['/explore', 'Explore'],
   ['/programs', 'Programs'],
   ['/programs/first-steps', /First steps/],
   ['/routines', 'Routines'],
+  ['/routines/routine-1', 'Edit routine'],
+  ['/plans/plan-1', 'Unwind your spine'],
+  ['/summary/run-1', 'Nicely done'],
   ['/saved', /Saved/],
   ['/progress', 'Recent'],
   ['/history/log-1', 'Core and calm'],
   ['/settings/hidden', 'Nothing hidden'],
 ])('%s opens after restoring a backup with unknown catalog ids', async (url, headingName) => {
-  const dependencies = await createTestDependencies({ premium: true });
-  await restoreBackup(dependencies, createBackupOfAnotherCatalog());
-  await renderApp(dependencies, url);
+  await renderRestoredApp(url);
   expect(screen.getByRole('heading', { name: headingName })).toBeOnTheScreen();
   expect(screen.queryByText('This didn’t load')).toBeNull();
+});
+
+test('a resumed run says that a movement was swapped, and can be finished', async () => {
+  await renderRestoredApp('/');
+  await pressControl('Resume');
+  expect(screen.getByText(/no longer in the library was swapped/)).toBeOnTheScreen();
+  while (screen.queryByRole('button', { name: 'Skip' })) await pressControl('Skip');
+  expect(screen.getByRole('heading', { name: 'Nicely done' })).toBeOnTheScreen();
+});
+
+test('a routine with no known movement says so', async () => {
+  await renderRestoredApp('/routines');
+  await pressControl(/^Play /);
+  expect(screen.getByText(/movements are no longer in the library/)).toBeOnTheScreen();
 });

@@ -89,7 +89,7 @@ test('closing the form asks before it drops typed text', async () => {
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('143');
 });
 
-test('a failed save is shown, and keeps the typed text', async () => {
+test('a failed save is shown, keeps the typed text, and can be retried', async () => {
   const database = await openWeightEntries();
   await typeNewWeight('143');
   await database.execAsync('PRAGMA query_only = ON');
@@ -97,6 +97,10 @@ test('a failed save is shown, and keeps the typed text', async () => {
   await pressControl('Save');
   expect(screen.getByText(/That didn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('143');
+
+  await database.execAsync('PRAGMA query_only = OFF');
+  await pressControl('Try again');
+  expect(screen.getByText('143 lb')).toBeOnTheScreen();
 });
 
 test('a free user sees her newest entry and no trend', async () => {

@@ -34,3 +34,14 @@ test('a full disk rejects with its cause, and the queue works again once there i
   await queue.write(fillDisk);
   expect(await queue.read(listFavorites)).toHaveLength(500);
 });
+
+test('a transaction that a failed ROLLBACK left open fails one write, and is not committed', async () => {
+  const queue = await openQueue();
+  await queue.read((database) => database.execAsync("BEGIN; INSERT INTO favorites VALUES ('tree', 0)"));
+  const addCobra = () => queue.write((database) => addFavorite(database, 'cobra'));
+
+  await expect(addCobra()).rejects.toMatchObject({ message: 'cannot start a transaction within a transaction' });
+  await addCobra();
+
+  expect(await queue.read(listFavorites)).toMatchObject([{ movementId: 'cobra' }]);
+});

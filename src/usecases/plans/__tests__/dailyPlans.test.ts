@@ -4,6 +4,7 @@ import { hasLockedStep } from '@/engines/access';
 
 import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
 import { savePreferences } from '../../profile/savePreferences';
+import { discardRun } from '../../runs/discardRun';
 import { startRun } from '../../runs/startRun';
 import { loadToday } from '../../today/loadToday';
 import { ensureDailyPlans } from '../dailyPlans';
@@ -54,6 +55,24 @@ test('a started plan survives a change of profile', async () => {
   await startRun(dependencies, { kind: 'daily' });
   await savePreferences(dependencies, { ...TEST_PREFERENCES, minutesPerDay: 10 });
   expect((await loadTodaysPlan(dependencies)).estMinutes).toBe(20);
+});
+
+test('a plan whose run was discarded starts without a Paywall after Premium ends', async () => {
+  const dependencies = await createTestDependencies({ premium: true, preferences: { level: 'advanced' } });
+  await discardRun(dependencies, (await startRun(dependencies, { kind: 'daily' })).runId);
+  dependencies.setEntitlement({ premiumActive: false });
+  expect(await startRun(dependencies, { kind: 'daily' })).toMatchObject({ status: 'started' });
+});
+
+test('a variant that was made for other answers is replaced once its run is discarded', async () => {
+  const dependencies = await createTestDependencies({ premium: true, preferences: { avoidedStyles: ['pilates'] } });
+  const expectedPlan = await loadTodaysPlan(dependencies);
+  const { runId } = await startRun(dependencies, { kind: 'daily' });
+  await savePreferences(dependencies, { ...TEST_PREFERENCES, likedStyles: ['pilates'], avoidedStyles: ['yoga'] });
+  await selectPlanVariant(dependencies, expectedPlan.id, 'lighter');
+  await savePreferences(dependencies, { ...TEST_PREFERENCES, avoidedStyles: ['pilates'] });
+  await discardRun(dependencies, runId);
+  expect(await loadTodaysPlan(dependencies)).toEqual(expectedPlan);
 });
 
 test('the end of Premium regenerates today’s plan from the starter library', async () => {

@@ -24,3 +24,10 @@ test('the same days in another order start no schedule', async () => {
 test('a change that is undone on the same day leaves no schedule', async () => {
   expect(await listSchedulesAfter([[2], [1, 3, 5]])).toHaveLength(1);
 });
+
+test('saving another answer while the clock is set back keeps the schedules', async () => {
+  const dependencies = await createTestDependencies();
+  dependencies.clock.setTime('2020-01-01T09:00');
+  await savePreferences(dependencies, { ...TEST_PREFERENCES, minutesPerDay: 10 });
+  expect(await listSchedules(dependencies.database)).toMatchObject([{ startDate: '2027-01-04' }]);
+});

@@ -1,0 +1,50 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createPopulatedDevice } from '../populateDevice';
+import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
+import { failService, silenceHandledFailures } from './faultInjection';
+
+const SERVICE_NAMES = ['widgetService', 'watchService', 'reminderScheduler'];
+const SYNC_DELAY_MS = 1000;
+
+silenceHandledFailures();
+
+function listUpdatedServices({ widgetService, watchService, reminderScheduler }) {
+  const contents = {
+    widgetService: widgetService.store.getState().snapshot,
+    watchService: watchService.store.getState().snapshot,
+    reminderScheduler: reminderScheduler.listPendingNotifications()[0],
+  };
+  return SERVICE_NAMES.filter((serviceName) => contents[serviceName]);
+}
+
+test.each(SERVICE_NAMES)('a failing %s holds back no other, and catches up in the foreground', async (serviceName) => {
+  const services = await createPopulatedDevice();
+  const repairService = failService(services, serviceName);
+  await renderApp(services);
+  await advanceTime(SYNC_DELAY_MS);
+  expect(listUpdatedServices(services)).toEqual(SERVICE_NAMES.filter((name) => name !== serviceName));
+
+  repairService();
+  await setAppState('active');
+  await advanceTime(SYNC_DELAY_MS);
+  expect(listUpdatedServices(services)).toEqual(SERVICE_NAMES);
+});
+
+test('a session reaches its Summary when every widget, watch and notification call fails', async () => {
+  const services = await createPopulatedDevice();
+  for (const serviceName of SERVICE_NAMES) failService(services, serviceName);
+  await renderApp(services);
+  for (const label of ['Resume', 'Skip', 'Skip']) await pressControl(label);
+  await advanceTime(SYNC_DELAY_MS);
+  expect(screen.getByRole('heading', { name: 'Nicely done' })).toBeOnTheScreen();
+});
+
+test('Reminders offers a retry while the notification service fails', async () => {
+  const services = await createPopulatedDevice();
+  const repairService = failService(services, 'reminderScheduler');
+  await renderApp(services, '/settings/reminders');
+  repairService();
+  await pressControl('Try again');
+  expect(screen.getByRole('switch', { name: /Movement reminder/ })).toBeChecked();
+});
