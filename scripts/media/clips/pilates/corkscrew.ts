@@ -1,6 +1,6 @@
+import { legsVertical } from './poses';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
-import { legsVertical } from './poses';
 
 const legsLeft: Pose = {
   pelvis: { turn: 14 },

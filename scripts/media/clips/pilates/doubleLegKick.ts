@@ -1,7 +1,7 @@
+import { proneLegsTogether } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
-import { proneLegsTogether } from './poses';
 
 const handsOnBack = extendPose(proneLegsTogether, {
   arms: { flex: -11, abduct: 41, rotate: -88, elbow: 102, pronate: 5, wrist: -13, fingers: 15 },

@@ -1,6 +1,6 @@
+import { longSit } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
-import { longSit } from './poses';
 
 const tucked = extendPose(longSit, {
   pelvis: { pitch: -55 },

@@ -1,7 +1,7 @@
+import { longSit } from './poses';
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
-import { longSit } from './poses';
 
 const armsWide = extendPose(longSit, {
   arms: { flex: 73, abduct: 82, rotate: -60, pronate: 13 },
