@@ -1,5 +1,6 @@
 import type { Database } from '@/db/Database';
 import { findProfileFields, saveProfile } from '@/db/repositories/profileRepository';
+import { listReminders, saveReminder } from '@/db/repositories/reminderRepository';
 import { deleteSchedulesFrom, listSchedules, saveSchedule } from '@/db/repositories/scheduleRepository';
 import { createId, createSeed } from '@/services/randomValues';
 import { type Preferences, preferencesSchema, type Schedule } from '@/types/profile';
@@ -31,7 +32,17 @@ export function savePreferences(dependencies: Dependencies, preferences: Prefere
       levelChangedAt: baseProfile.level === preferences.level ? baseProfile.levelChangedAt : now,
     });
     await recordSchedule(database, { startDate: today, preferredDays });
+    await moveReminderWeekdays(database, baseProfile.preferredDays ?? [], preferredDays);
   });
+}
+
+/** A reminder on exactly the preferred days moves with them, or it would announce a session on a rest day. */
+async function moveReminderWeekdays(database: Database, oldDays: number[], newDays: number[]): Promise<void> {
+  const toKey = (weekdays: number[]) => [...weekdays].sort().join();
+  if (toKey(oldDays) === toKey(newDays)) return;
+  for (const reminder of await listReminders(database)) {
+    if (toKey(reminder.weekdays) === toKey(oldDays)) await saveReminder(database, { ...reminder, weekdays: newDays });
+  }
 }
 
 /** Adds `schedule` only if it differs from the one before it, because a change exempts the open streak window. */

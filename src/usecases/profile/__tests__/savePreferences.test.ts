@@ -1,6 +1,7 @@
 import { listSchedules } from '@/db/repositories/scheduleRepository';
 
 import { createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
+import { enableReminder, loadReminderSettings, toggleReminderWeekday } from '../../reminders/reminderSettings';
 import { savePreferences } from '../savePreferences';
 
 async function listSchedulesAfter(dayChanges) {
@@ -30,4 +31,15 @@ test('saving another answer while the clock is set back keeps the schedules', as
   dependencies.clock.setTime('2020-01-01T09:00');
   await savePreferences(dependencies, { ...TEST_PREFERENCES, minutesPerDay: 10 });
   expect(await listSchedules(dependencies.database)).toMatchObject([{ startDate: '2027-01-04' }]);
+});
+
+test('only a reminder on exactly the preferred days moves with them', async () => {
+  const dependencies = await createTestDependencies();
+  await enableReminder(dependencies, 'movement');
+  await toggleReminderWeekday(dependencies, 'program', 5);
+  await savePreferences(dependencies, { ...TEST_PREFERENCES, preferredDays: [2, 4] });
+  expect((await loadReminderSettings(dependencies)).reminders).toMatchObject({
+    movement: { weekdays: [2, 4] },
+    program: { weekdays: [1, 3] },
+  });
 });
