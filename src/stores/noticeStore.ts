@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 export interface Notice {
   message: string;
-  /** A notice with an action stays until the user acts on it or dismisses it. */
+  /** A notice with an action has no timeout. */
   action?: { label: string; isRetry?: boolean; onPress(): void };
 }
 
@@ -21,4 +21,10 @@ export function createNoticeStore(): NoticeStore {
 /** Dismisses the current notice if it offers to retry a failed action. */
 export function dismissRetryNotice(store: NoticeStore): void {
   if (store.getState().notice?.action?.isRetry) store.setState({ notice: null });
+}
+
+/** Dismisses a notice whose action, such as Undo, belongs to the screen that showed it. A retry outlasts its screen. */
+export function dismissScreenNotice(store: NoticeStore): void {
+  const action = store.getState().notice?.action;
+  if (action && !action.isRetry) store.setState({ notice: null });
 }

@@ -37,6 +37,22 @@ describe('the coach sheet', () => {
     expect(screen).toHavePathname('/saved');
   });
 
+  test('Back from the preview returns to the suggestion', async () => {
+    await openCoach(await createTestDependencies());
+    await pressControl(/10 min/);
+    await pressControl('Back');
+    expect(screen.getByRole('button', { name: 'Another option' })).toBeOnTheScreen();
+  });
+
+  test('it is closed after a session that started from the preview', async () => {
+    await openCoach(await createTestDependencies());
+    await pressControl(/10 min/);
+    await pressControl('Start');
+    await pressControl('Exit');
+    expect(screen).toHavePathname('/');
+    expect(screen.queryByRole('button', { name: 'Another option' })).toBeNull();
+  });
+
   test('a filter opens the Paywall for a free user', async () => {
     await openCoach(await createTestDependencies());
     await pressControl('Length, Premium');
@@ -102,4 +118,14 @@ test.each([
   await pressControl(label);
   expect(screen.queryByText('Ready for a little more?')).toBeNull();
   expect((await getProfile(dependencies.database)).level).toBe(expectedLevel);
+});
+
+test('the Undo of a removed session does not follow the user to another screen', async () => {
+  const dependencies = await createTestDependencies();
+  await saveSuggestion(dependencies);
+  await renderApp(dependencies);
+  await pressControl(/Saved for later/);
+  await pressControl(/^Remove /);
+  await pressControl('Back');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

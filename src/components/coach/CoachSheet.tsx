@@ -1,3 +1,6 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
 import { PoolTooSmallCard } from '@/components/today/PoolTooSmallCard';
 import { EmptyState, QueryView, Sheet } from '@/components/ui';
 import { hasFilters } from '@/engines/coach';
@@ -12,21 +15,27 @@ import { CoachPortrait } from './CoachPortrait';
 import { SuggestionActions } from './SuggestionActions';
 import { SuggestionSummary } from './SuggestionSummary';
 
-export function CoachSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
+/** Mount it to open it. It returns after the preview or the Paywall, and closes once either has led to the Player. */
+export function CoachSheet({ onClose }: { onClose(): void }) {
+  const isPlayerOpen = usePathname().startsWith('/player/');
+  useEffect(() => {
+    if (isPlayerOpen) onClose();
+  }, [isPlayerOpen, onClose]);
+
   return (
-    <Sheet visible={visible} title="Fern suggests" onClose={onClose}>
-      <CoachQuery onClose={onClose} />
+    <Sheet visible title="Fern suggests" onClose={onClose}>
+      <CoachQuery />
     </Sheet>
   );
 }
 
-/** Mounted only while the sheet is shown, so a closed sheet generates nothing. */
-function CoachQuery({ onClose }: { onClose(): void }) {
+/** Mounted only while the sheet is shown, so a covered sheet generates nothing. */
+function CoachQuery() {
   const query = useQuery(loadCoachOverview);
-  return <QueryView query={query}>{(overview) => <CoachContent overview={overview} onClose={onClose} />}</QueryView>;
+  return <QueryView query={query}>{(overview) => <CoachContent overview={overview} />}</QueryView>;
 }
 
-function CoachContent({ overview, onClose }: { overview: CoachOverview; onClose(): void }) {
+function CoachContent({ overview }: { overview: CoachOverview }) {
   const runAction = useRunAction();
   const { plan, filters, isStarted, remainingRerollCount } = overview;
   const changeFilters = (newFilters: CoachFilters) =>
@@ -38,13 +47,8 @@ function CoachContent({ overview, onClose }: { overview: CoachOverview; onClose(
       <CoachFilterBar filters={filters} onChange={changeFilters} />
       {plan ? (
         <>
-          <SuggestionSummary plan={plan} onOpenPreview={onClose} />
-          <SuggestionActions
-            plan={plan}
-            isStarted={isStarted}
-            remainingRerollCount={remainingRerollCount}
-            onStarted={onClose}
-          />
+          <SuggestionSummary plan={plan} />
+          <SuggestionActions plan={plan} isStarted={isStarted} remainingRerollCount={remainingRerollCount} />
         </>
       ) : (
         <EmptyState

@@ -36,7 +36,7 @@ export function SavedSessionsScreen() {
           />
         )}
       </QueryView>
-      <CoachSheet visible={isCoachOpen} onClose={() => setIsCoachOpen(false)} />
+      {isCoachOpen && <CoachSheet onClose={() => setIsCoachOpen(false)} />}
     </Screen>
   );
 }

@@ -7,14 +7,9 @@ import { describeSession } from './describeSession';
 import { HighlightStills } from './HighlightStills';
 
 /** A coach plan's stills, title and summary. A press opens its steps. */
-export function SessionPreviewLink({ plan, onOpen }: { plan: SessionPlan; onOpen?(): void }) {
-  function openPreview() {
-    onOpen?.();
-    router.navigate(`/plans/${plan.id}`);
-  }
-
+export function SessionPreviewLink({ plan }: { plan: SessionPlan }) {
   return (
-    <Touchable accessibilityHint="Shows the steps" onPress={openPreview}>
+    <Touchable accessibilityHint="Shows the steps" onPress={() => router.navigate(`/plans/${plan.id}`)}>
       <Column>
         <HighlightStills steps={plan.steps} />
         <Row>

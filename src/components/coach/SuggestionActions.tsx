@@ -15,10 +15,9 @@ interface SuggestionActionsProps {
   plan: SessionPlan;
   isStarted: boolean;
   remainingRerollCount: number | null;
-  onStarted(): void;
 }
 
-export function SuggestionActions({ plan, isStarted, remainingRerollCount, onStarted }: SuggestionActionsProps) {
+export function SuggestionActions({ plan, isStarted, remainingRerollCount }: SuggestionActionsProps) {
   const { runAction } = useBusyAction();
   const startSession = useStartRun();
   const openPaywall = useOpenPaywall();
@@ -37,7 +36,7 @@ export function SuggestionActions({ plan, isStarted, remainingRerollCount, onSta
       <Button
         label={isStarted ? 'Resume' : 'Start'}
         icon="play"
-        onPress={() => startSession({ kind: 'coach', planId: plan.id }, { onStarted })}
+        onPress={() => startSession({ kind: 'coach', planId: plan.id })}
       />
       <Row wrap>
         <Button

@@ -5,7 +5,7 @@ import type { SessionPlan } from '@/types/plan';
 import { CoachPortrait } from './CoachPortrait';
 import { SessionPreviewLink } from './SessionPreviewLink';
 
-export function SuggestionSummary({ plan, onOpenPreview }: { plan: SessionPlan; onOpenPreview(): void }) {
+export function SuggestionSummary({ plan }: { plan: SessionPlan }) {
   useAnnouncement(`${plan.title}. ${plan.reason}`);
   return (
     <>
@@ -13,7 +13,7 @@ export function SuggestionSummary({ plan, onOpenPreview }: { plan: SessionPlan; 
         <CoachPortrait expression="suggesting" size={64} />
         <Text>{plan.reason}</Text>
       </Row>
-      <SessionPreviewLink plan={plan} onOpen={onOpenPreview} />
+      <SessionPreviewLink plan={plan} />
     </>
   );
 }

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 
 import { useHasProfile } from '@/hooks/useAppData';
+import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useReminderRouting } from '@/hooks/useReminderRouting';
+import { dismissScreenNotice } from '@/stores/noticeStore';
 import { useTheme } from '@/theme';
 
 export function RootNavigator() {
   const { colors, reducedMotion } = useTheme();
   const hasProfile = useHasProfile();
+  const { noticeStore } = useAppRuntime();
   useReminderRouting();
 
   return (
@@ -16,6 +19,7 @@ export function RootNavigator() {
         contentStyle: { backgroundColor: colors.background },
         animation: reducedMotion ? 'none' : 'default',
       }}
+      screenListeners={{ focus: () => dismissScreenNotice(noticeStore) }}
     >
       <Stack.Protected guard={hasProfile}>
         <Stack.Screen name="(tabs)" />

@@ -51,7 +51,7 @@ function TodayContent({ overview }: { overview: TodayOverview }) {
         <SavedSessionsLink />
         {isTablet && <SessionGallery overview={overview} />}
       </Column>
-      <CoachSheet visible={isCoachOpen} onClose={() => setIsCoachOpen(false)} />
+      {isCoachOpen && <CoachSheet onClose={() => setIsCoachOpen(false)} />}
       {selectedDate !== null && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </>
   );
