@@ -32,7 +32,7 @@ export function HiddenMovementsScreen() {
         <EmptyState
           icon="eye-outline"
           title="Nothing hidden"
-          message="If a movement isn’t for you, open it in Explore and hide it."
+          message="If a movement isn’t for you, open it and turn on “Leave out of my sessions.”"
           action={{ label: 'Explore movements', onPress: () => router.dismissTo('/explore') }}
         />
       ) : (

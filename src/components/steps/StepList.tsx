@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { PHASE_LABELS } from '@/catalog/labels';
-import { Column, ListGroup } from '@/components/ui';
+import { Column, ListGroup, Row } from '@/components/ui';
+import { SPACING } from '@/theme';
 import { PHASES } from '@/types/movement';
 import type { Step } from '@/types/plan';
 
-import { StepRow } from './StepRow';
+import { StepLink } from './StepLink';
 
 interface StepListProps {
   steps: Step[];
@@ -22,11 +23,24 @@ export function StepList({ steps, renderAction }: StepListProps) {
           {steps.map(
             (step, stepIndex) =>
               step.phase === phase && (
-                <StepRow key={stepIndex} step={step} trailing={renderAction?.(step, stepIndex)} />
+                <StepListItem key={stepIndex} step={step} action={renderAction?.(step, stepIndex)} />
               ),
           )}
         </ListGroup>
       ))}
     </Column>
+  );
+}
+
+/** `action` lies beside the link, because a button must not contain another. */
+function StepListItem({ step, action }: { step: Step; action: ReactNode }) {
+  if (!action) return <StepLink step={step} />;
+  return (
+    <Row gap="none" style={{ paddingRight: SPACING.sm }}>
+      <Column fill>
+        <StepLink step={step} trailing={null} />
+      </Column>
+      {action}
+    </Row>
   );
 }

@@ -9,7 +9,7 @@ import { useQuery } from '@/hooks/useQuery';
 import type { LocalDate } from '@/types/common';
 import type { Dependencies } from '@/usecases/Dependencies';
 import { type DayDetail, loadDayDetail } from '@/usecases/today/loadDayDetail';
-import { formatDate, formatMinutes } from '@/utils/format';
+import { formatDate, formatMinutes, formatNumber } from '@/utils/format';
 
 export function DaySheet({ date, onClose }: { date: LocalDate; onClose(): void }) {
   const query = useQuery(useCallback((dependencies: Dependencies) => loadDayDetail(dependencies, date), [date]));
@@ -20,7 +20,8 @@ export function DaySheet({ date, onClose }: { date: LocalDate; onClose(): void }
   );
 }
 
-function DayContent({ date, detail: { completedRuns, plan } }: { date: LocalDate; detail: DayDetail }) {
+function DayContent({ date, detail }: { date: LocalDate; detail: DayDetail }) {
+  const { completedRuns, plan, isQuotaExhausted } = detail;
   const today = useToday();
 
   if (completedRuns.length > 0) {
@@ -47,11 +48,13 @@ function DayContent({ date, detail: { completedRuns, plan } }: { date: LocalDate
       <Column gap="none">
         <Text variant="bodyStrong">{plan.title}</Text>
         <Text variant="small" color="textSecondary">
-          {plan.estMinutes} min · {formatStyles(plan.steps)}
+          {formatNumber(plan.estMinutes)} min · {formatStyles(plan.steps)}
         </Text>
         {date > today && (
           <Text variant="small" color="textSecondary">
-            Fern adjusts this after each session you finish.
+            {isQuotaExhausted
+              ? 'This week’s free sessions are used, so this one needs Premium.'
+              : 'Fern adjusts this after each session you finish.'}
           </Text>
         )}
       </Column>

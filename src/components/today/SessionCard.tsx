@@ -13,7 +13,7 @@ import { explainUnavailableVariants, VariantChips } from './VariantChips';
 
 export function SessionCard({ session }: { session: PlannedSession }) {
   const startSession = useStartRun();
-  const { plan, kcalEstimate } = session;
+  const { plan, kcalEstimate, startOutcome } = session;
   const stepCountText = formatCount(plan.steps.length, 'step');
   const variantExplanation = explainUnavailableVariants(session);
 
@@ -24,7 +24,8 @@ export function SessionCard({ session }: { session: PlannedSession }) {
         <>
           <Text variant="heading">{plan.title}</Text>
           <Text variant="small" color="textSecondary">
-            {plan.estMinutes} min · {formatStyles(plan.steps)} · {formatNumber(kcalEstimate)}&nbsp;kcal&nbsp;approx.
+            {formatNumber(plan.estMinutes)} min · {formatStyles(plan.steps)} · {formatNumber(kcalEstimate)}
+            &nbsp;kcal&nbsp;approx.
           </Text>
         </>
       }
@@ -44,7 +45,16 @@ export function SessionCard({ session }: { session: PlannedSession }) {
           {variantExplanation}
         </Text>
       )}
-      <Button label="Start" icon="play" onPress={() => startSession({ kind: 'daily' })} />
+      {startOutcome === 'restart' && (
+        <Text variant="small" color="textSecondary">
+          This version starts from the first step, in place of the one you began.
+        </Text>
+      )}
+      <Button
+        label="Start"
+        icon={startOutcome === 'quota_exhausted' ? 'lock-outline' : 'play'}
+        onPress={() => startSession({ kind: 'daily' })}
+      />
     </HeroCard>
   );
 }

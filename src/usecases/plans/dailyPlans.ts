@@ -12,8 +12,14 @@ import { countDaysBetween, listDatesFrom } from '@/utils/localDate';
 import { createRequestContext, type Dependencies, type RequestContext } from '../Dependencies';
 import { loadPlanRequest } from './loadPlanRequest';
 
+const DAILY_PLAN_ID_PREFIX = 'daily-';
+
 export function getDailyPlanId(date: LocalDate): string {
-  return `daily-${date}`;
+  return `${DAILY_PLAN_ID_PREFIX}${date}`;
+}
+
+export function isDailyPlanId(planId: string): boolean {
+  return planId.startsWith(DAILY_PLAN_ID_PREFIX);
 }
 
 /**

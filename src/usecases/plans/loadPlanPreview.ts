@@ -3,10 +3,11 @@ import type { SessionPlan } from '@/types/plan';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { ensureDailyPlan, getDailyPlanId } from './dailyPlans';
+import { applyExclusions, applyPlanExclusions } from '../runs/applyExclusions';
 import { listResumableRuns } from '../runs/runExpiry';
 
 export interface PlanPreview {
-  /** Holds the steps of the unfinished run when `isStarted`, because Start resumes that run. */
+  /** Holds the steps that Start plays: those of the unfinished run when `isStarted`, and none that is excluded. */
   plan: SessionPlan;
   isStarted: boolean;
 }
@@ -22,6 +23,8 @@ export function loadPlanPreview(dependencies: Dependencies, planId: string): Pro
 
     const runs = await listResumableRuns(database, context.now);
     const run = runs.find((candidate) => candidate.planId === planId && candidate.variant === plan.variant);
-    return run ? { plan: { ...plan, steps: run.steps }, isStarted: true } : { plan, isStarted: false };
+    if (!run) return { plan: await applyPlanExclusions(database, context, plan), isStarted: false };
+    const { steps } = (await applyExclusions(database, context, run)).run;
+    return { plan: { ...plan, steps }, isStarted: true };
   });
 }

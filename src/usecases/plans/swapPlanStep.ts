@@ -2,10 +2,12 @@ import { findPlan, savePlan } from '@/db/repositories/planRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { swapStep } from '@/engines/plan';
 
-import { commitChange, type Dependencies } from '../Dependencies';
+import { commitChange, type Dependencies, createRequestContext } from '../Dependencies';
+import { applyPlanExclusions } from '../runs/applyExclusions';
 
 interface SwapRequest {
   planId: string;
+  /** An index into the steps of `loadPlanPreview`. */
   stepIndex: number;
   movementId: string;
 }
@@ -14,13 +16,14 @@ export function swapPlanStep(
   dependencies: Dependencies,
   { planId, stepIndex, movementId }: SwapRequest,
 ): Promise<'swapped' | 'unavailable'> {
-  const { premiumActive } = dependencies.getEntitlement();
+  const context = createRequestContext(dependencies);
 
   return commitChange(dependencies, async (database) => {
-    const plan = await findPlan(database, planId);
-    if (!plan) return 'unavailable';
+    const storedPlan = await findPlan(database, planId);
+    if (!storedPlan) return 'unavailable';
 
-    const constraints = { profile: await getProfile(database), premiumActive };
+    const plan = await applyPlanExclusions(database, context, storedPlan);
+    const constraints = { profile: await getProfile(database), premiumActive: context.entitlement.premiumActive };
     const steps = swapStep({ steps: plan.steps, stepIndex, firstEditableIndex: 0, constraints, movementId });
     if (!steps) return 'unavailable';
     await savePlan(database, { ...plan, steps });

@@ -3,6 +3,7 @@ import type { Database } from '@/db/Database';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { replaceExcludedSteps } from '@/engines/plan';
 import { replaceRemainingSteps } from '@/engines/player';
+import type { SessionPlan } from '@/types/plan';
 import type { SessionRun } from '@/types/run';
 
 import type { RequestContext } from '../Dependencies';
@@ -27,6 +28,16 @@ export async function applyExclusions(
       : replaceExcludedSteps({ steps: run.steps, firstEditableIndex: run.stepIndex, constraints });
 
   return { run: { ...run, ...replaceRemainingSteps(run, steps) }, changes };
+}
+
+/** Returns `plan` with the steps that a new run of it would play. */
+export async function applyPlanExclusions(
+  database: Database,
+  context: RequestContext,
+  plan: SessionPlan,
+): Promise<SessionPlan> {
+  const constraints = { profile: await getProfile(database), premiumActive: context.entitlement.premiumActive };
+  return { ...plan, steps: replaceExcludedSteps({ steps: plan.steps, firstEditableIndex: 0, constraints }).steps };
 }
 
 /** A routine plays as its author wrote it, except for movements that have left the catalog. */

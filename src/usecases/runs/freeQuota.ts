@@ -17,10 +17,14 @@ export async function loadRemainingFreeRuns(
   return countRemainingFreeRuns(await listFreeRunDates(database, getWeekStart(today)), today);
 }
 
-/** Returns the next preferred date after today on which the quota lets a session start. */
-export async function loadNextSessionDate(database: Database, context: RequestContext): Promise<LocalDate> {
+/** Returns the next preferred date after `afterDate`, today or yesterday, on which the quota lets a session start. */
+export async function loadNextSessionDate(
+  database: Database,
+  context: RequestContext,
+  afterDate = context.today,
+): Promise<LocalDate> {
   const { preferredDays } = await getProfile(database);
   const isQuotaExhausted = (await loadRemainingFreeRuns(database, context)) === 0;
   const weekEnd = addDaysToDate(getWeekStart(context.today), DAYS_PER_WEEK - 1);
-  return getNextPreferredDate(preferredDays, isQuotaExhausted ? weekEnd : context.today);
+  return getNextPreferredDate(preferredDays, isQuotaExhausted ? weekEnd : afterDate);
 }

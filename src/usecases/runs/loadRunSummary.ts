@@ -1,10 +1,11 @@
-import { findLogForRun } from '@/db/repositories/logRepository';
+import { findLogForRun, listLogsFrom } from '@/db/repositories/logRepository';
 import { listMilestones } from '@/db/repositories/milestoneRepository';
 import { findRun } from '@/db/repositories/runRepository';
 import type { LocalDate } from '@/types/common';
 import type { WorkoutLog } from '@/types/log';
 import type { MilestoneKind } from '@/types/milestone';
 import type { SessionRun } from '@/types/run';
+import { addDaysToDate } from '@/utils/localDate';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { loadNextSessionDate } from './freeQuota';
@@ -28,12 +29,15 @@ export function loadRunSummary(dependencies: Dependencies, runId: string): Promi
     if (!run || !log) return null;
 
     const milestones = await listMilestones(database);
+    // A session that crosses midnight counts for the evening before, and leaves today's to be done.
+    const isTodayLogged = (await listLogsFrom(database, context.today)).length > 0;
+    const afterDate = addDaysToDate(context.today, isTodayLogged ? 0 : -1);
     return {
       run,
       log,
       streak: await loadStreak(database, context.today),
       earnedMilestones: milestones.filter((milestone) => milestone.runId === runId).map(({ kind }) => kind),
-      nextSessionDate: await loadNextSessionDate(database, context),
+      nextSessionDate: await loadNextSessionDate(database, context, afterDate),
     };
   });
 }

@@ -4,22 +4,31 @@ import type { LocalDate } from '@/types/common';
 import type { SessionPlan } from '@/types/plan';
 import type { SessionRun } from '@/types/run';
 
-import type { Dependencies } from '../Dependencies';
+import { createRequestContext, type Dependencies } from '../Dependencies';
 import { ensureDailyPlans } from '../plans/dailyPlans';
+import { applyPlanExclusions } from '../runs/applyExclusions';
+import { loadRemainingFreeRuns } from '../runs/freeQuota';
 
 export interface DayDetail {
   completedRuns: SessionRun[];
   /** Null for a past day and for a rest day. */
   plan: SessionPlan | null;
+  /** True when this week's free sessions are used up. */
+  isQuotaExhausted: boolean;
 }
 
 /** Returns what was done, or is planned, on one day of the week strip. */
 export async function loadDayDetail(dependencies: Dependencies, date: LocalDate): Promise<DayDetail> {
   const plans = await ensureDailyPlans(dependencies, date);
-  const completedRuns = await dependencies.databaseQueue.read(async (database) => {
+  const context = createRequestContext(dependencies);
+  return dependencies.databaseQueue.read(async (database) => {
     const logs = (await listLogsFrom(database, date)).filter((log) => log.date === date);
     const runs = await listRunsLoggedFrom(database, date);
-    return runs.filter((run) => logs.some((log) => log.runId === run.id));
+    const plan = plans.find((candidate) => candidate.date === date);
+    return {
+      completedRuns: runs.filter((run) => logs.some((log) => log.runId === run.id)),
+      plan: plan ? await applyPlanExclusions(database, context, plan) : null,
+      isQuotaExhausted: (await loadRemainingFreeRuns(database, context)) === 0,
+    };
   });
-  return { completedRuns, plan: plans.find((plan) => plan.date === date) ?? null };
 }

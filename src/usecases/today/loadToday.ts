@@ -3,8 +3,8 @@ import { listLogsForPlan, listLogsFrom } from '@/db/repositories/logRepository';
 import { findProfile } from '@/db/repositories/profileRepository';
 import { findNewestWeightEntry } from '@/db/repositories/weightRepository';
 import { createPlanVariant } from '@/engines/plan';
-import { calculateKcal } from '@/engines/progress';
-import { isPreferredDate } from '@/engines/schedule';
+import { calculateKcal, calculateStreak } from '@/engines/progress';
+import { isPreferredDate, getNextPreferredDate } from '@/engines/schedule';
 import type { LocalDate } from '@/types/common';
 import type { WorkoutLog } from '@/types/log';
 import type { SessionPlan } from '@/types/plan';
@@ -17,13 +17,15 @@ import { loadPlanRequest } from '../plans/loadPlanRequest';
 import { getStandardDraft } from '../plans/selectPlanVariant';
 import { loadNextSessionDate, loadRemainingFreeRuns } from '../runs/freeQuota';
 import { listResumableRuns } from '../runs/runExpiry';
-import { loadStreak } from '../streak/loadStreak';
+import { loadStreakInput } from '../streak/loadStreak';
 
 export interface PlannedSession {
   status: 'planned';
   plan: SessionPlan;
   kcalEstimate: number;
   availableVariants: { lighter: boolean; quicker: boolean };
+  /** What Start does. It restarts an unfinished run of another variant. */
+  startOutcome: 'start' | 'resume' | 'restart' | 'quota_exhausted';
 }
 
 type DailySession = PlannedSession | { status: 'rest_day' | 'completed' | 'pool_too_small' };
@@ -46,6 +48,8 @@ export interface TodayOverview {
   /** Null with Premium. */
   remainingFreeRuns: number | null;
   streak: number;
+  /** True when the streak ends unless a session is finished before the next preferred day. */
+  isStreakAtRisk: boolean;
 }
 
 /** Returns null before onboarding. */
@@ -65,6 +69,10 @@ export function loadToday(dependencies: Dependencies): Promise<TodayOverview | n
       return { date, status: isPlanned(date) ? 'planned' : 'open' };
     });
 
+    const streakInput = await loadStreakInput(database, today);
+    const streak = calculateStreak(streakInput);
+    const nextPreferredDate = getNextPreferredDate(profile.preferredDays, today);
+
     return {
       now,
       today,
@@ -74,7 +82,8 @@ export function loadToday(dependencies: Dependencies): Promise<TodayOverview | n
       unfinishedRun: (await listResumableRuns(database, now)).at(0) ?? null,
       nextSessionDate: await loadNextSessionDate(database, context),
       remainingFreeRuns: await loadRemainingFreeRuns(database, context),
-      streak: await loadStreak(database, today),
+      streak,
+      isStreakAtRisk: streak > 0 && calculateStreak({ ...streakInput, today: nextPreferredDate }) === 0,
     };
   });
 }
@@ -96,5 +105,16 @@ async function loadDailySession(database: Database, context: RequestContext): Pr
       lighter: createPlanVariant(standardDraft, 'lighter', request) !== null,
       quicker: createPlanVariant(standardDraft, 'quicker', request) !== null,
     },
+    startOutcome: await loadStartOutcome(database, context, plan),
   };
+}
+
+async function loadStartOutcome(
+  database: Database,
+  context: RequestContext,
+  plan: SessionPlan,
+): Promise<PlannedSession['startOutcome']> {
+  const run = (await listResumableRuns(database, context.now)).find(({ planId }) => planId === plan.id);
+  if (run) return run.variant === plan.variant ? 'resume' : 'restart';
+  return (await loadRemainingFreeRuns(database, context)) === 0 ? 'quota_exhausted' : 'start';
 }
