@@ -1,4 +1,4 @@
-import { getMovement } from '@/catalog';
+import { getMovement, MOVEMENTS } from '@/catalog';
 
 import { getFormCue, getSpokenIntroduction } from '..';
 
@@ -19,4 +19,17 @@ test('a run that resumes on the second side sets the movement up again', () => {
 
 test('the second side gets the next form cue', () => {
   expect([getFormCue(STEPS, 0), getFormCue(STEPS, 1)]).toEqual(BIRD_DOG.cues.slice(0, 2));
+});
+
+test('the second side is set up when the first was skipped', () => {
+  const steps = STEPS.map((step) => ({ ...step, playedSec: 0 }));
+  expect(getSpokenIntroduction(steps, 1, false)).toBe(`Bird dog, right side. ${BIRD_DOG.setupCue}`);
+});
+
+test('the voice is given words in place of numerals', () => {
+  const sentences = MOVEMENTS.flatMap(({ id, cues }) => [
+    getSpokenIntroduction([{ movementId: id, side: 'left' }], 0, true),
+    ...cues,
+  ]);
+  expect(sentences.filter((sentence) => /\d|\bI+\b/.test(sentence))).toEqual([]);
 });
