@@ -64,3 +64,11 @@ test('avoiding every style is refused', async () => {
   }
   expect(screen.getByText('Keep at least one style for your sessions.')).toBeOnTheScreen();
 });
+
+test('going back to the safety notice keeps the answers', async () => {
+  await openQuestion(createTestServices(), 0);
+  await pressControl(/Posture/, 'checkbox');
+  await pressControl('Back');
+  await pressControl('I understand');
+  expect(screen.getByRole('checkbox', { name: /Posture/ })).toBeChecked();
+});

@@ -24,14 +24,20 @@ const DEFAULT_PREFERENCES: Preferences = {
 /** Saving the answers creates the profile, at which the root navigator replaces this screen with Today. */
 export function OnboardingScreen() {
   const [stage, setStage] = useState<'welcome' | 'safety' | 'questions'>('welcome');
+  const [draftPreferences, setDraftPreferences] = useState(DEFAULT_PREFERENCES);
   const corruptProfile = useTask(loadCorruptProfile).data;
   const showWelcome = () => setStage('welcome');
   useBackButton(stage === 'safety' ? showWelcome : null);
 
+  function leaveQuestions(preferences: Preferences) {
+    setDraftPreferences(preferences);
+    setStage('safety');
+  }
+
   if (corruptProfile) return <ProfileRepairScreen preferences={{ ...DEFAULT_PREFERENCES, ...corruptProfile }} />;
   if (stage === 'welcome') return <WelcomeScreen onStart={() => setStage('safety')} />;
   if (stage === 'questions') {
-    return <QuestionFlow initialPreferences={DEFAULT_PREFERENCES} onLeave={() => setStage('safety')} />;
+    return <QuestionFlow initialPreferences={draftPreferences} onLeave={leaveQuestions} />;
   }
   return (
     <Screen

@@ -12,8 +12,8 @@ import { QuestionScreen } from './QuestionScreen';
 
 interface QuestionFlowProps {
   initialPreferences: Preferences;
-  /** Called by Back on the first question, and by Cancel. */
-  onLeave(): void;
+  /** Called by Back on the first question, and by Cancel, with the unsaved answers. */
+  onLeave(preferences: Preferences): void;
   onSaved?(): void;
   showsCancel?: boolean;
 }
@@ -26,7 +26,7 @@ export function QuestionFlow({ initialPreferences, onLeave, onSaved, showsCancel
   const question = QUESTIONS[questionIndex];
 
   function showPreviousQuestion() {
-    if (questionIndex === 0) onLeave();
+    if (questionIndex === 0) onLeave(preferences);
     else setQuestionIndex(questionIndex - 1);
   }
 
@@ -52,7 +52,7 @@ export function QuestionFlow({ initialPreferences, onLeave, onSaved, showsCancel
       header={
         <TopBar
           onBack={showPreviousQuestion}
-          actions={showsCancel && <Button label="Cancel" variant="link" onPress={onLeave} />}
+          actions={showsCancel && <Button label="Cancel" variant="link" onPress={() => onLeave(preferences)} />}
         >
           <ProgressBar
             label={`Question ${questionIndex + 1} of ${QUESTIONS.length}`}
