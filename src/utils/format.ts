@@ -28,7 +28,8 @@ export function getLanguageTag(): string {
 
 export function formatDate(date: LocalDate, format: DateFormat): string {
   const formatter = getFormatter(dateFormatters, format, (languageTag) => {
-    return new Intl.DateTimeFormat(languageTag, { ...DATE_FORMATS[format], timeZone: 'UTC' });
+    // The week strip and the month grid are Gregorian, also in a locale whose default calendar is not.
+    return new Intl.DateTimeFormat(languageTag, { ...DATE_FORMATS[format], calendar: 'gregory', timeZone: 'UTC' });
   });
   return formatter.format(Date.parse(date));
 }
@@ -62,9 +63,13 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatTwoDigits(value: number): string {
+  return formatNumber(value).padStart(2, formatNumber(0));
+}
+
 /** Returns `totalSec`, an integer, as "m:ss". */
 export function formatDuration(totalSec: number): string {
-  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
+  return `${formatNumber(Math.floor(totalSec / 60))}:${formatTwoDigits(totalSec % 60)}`;
 }
 
 function getFormatter<Formatter>(

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FOCUS_LABELS, STYLE_LABELS } from '@/catalog/labels';
 import { Card, Chip, Column, Row } from '@/components/ui';
 import { FOCUS_AREAS, type FocusArea, type Style, STYLES } from '@/types/movement';
+import { formatNumber } from '@/utils/format';
 import { toggleItem } from '@/utils/toggleItem';
 
 export interface Filters {
@@ -22,7 +23,7 @@ export function FilterChips({ filters, onChange }: { filters: Filters; onChange(
     return (
       <Chip
         role="button"
-        label={selectedCount > 0 ? `${group} · ${selectedCount}` : group}
+        label={selectedCount > 0 ? `${group} · ${formatNumber(selectedCount)}` : group}
         aria-expanded={isOpen}
         trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
         selected={selectedCount > 0}

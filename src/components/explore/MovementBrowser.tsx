@@ -10,6 +10,7 @@ import { useQuery } from '@/hooks/useQuery';
 import { SPACING } from '@/theme';
 import type { Movement } from '@/types/movement';
 import { loadFavoriteIds } from '@/usecases/library/favorites';
+import { formatNumber } from '@/utils/format';
 
 import { FilterChips, type Filters } from './FilterChips';
 import { MovementTile } from './MovementTile';
@@ -72,7 +73,7 @@ export function MovementBrowser({ columnCount, onSelect, title, addedMovementIds
             label="Search movements"
             hideLabel
             icon="magnify"
-            placeholder={`Search ${MOVEMENTS.length} movements`}
+            placeholder={`Search ${formatNumber(MOVEMENTS.length)} movements`}
             value={queryText}
             onChangeText={setQueryText}
             maxLength={MAX_QUERY_LENGTH}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, type IconName, Row, Text } from '@/components/ui';
 import type { ColorName } from '@/theme';
 import type { Movement } from '@/types/movement';
+import { formatNumber } from '@/utils/format';
 
 interface GuidanceSectionProps {
   title: string;
@@ -41,7 +42,7 @@ function GuidanceSection({ title, lines, icon, iconColor }: GuidanceSectionProps
               <Icon name={icon} size={18} color={iconColor} />
             ) : (
               <Text variant="bodyStrong" color="accent">
-                {index + 1}
+                {formatNumber(index + 1)}
               </Text>
             )}
           </Column>

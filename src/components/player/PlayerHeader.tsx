@@ -5,6 +5,7 @@ import { getRemainingMinutes } from '@/engines/player';
 import { navigateBack } from '@/hooks/navigation';
 import { useCurrentStep } from '@/hooks/player/usePlayerState';
 import { type ColorName, useTheme } from '@/theme';
+import { formatNumber } from '@/utils/format';
 
 export function PlayerHeader({ onOpenSafety }: { onOpenSafety(): void }) {
   const { colors } = useTheme();
@@ -20,7 +21,8 @@ export function PlayerHeader({ onOpenSafety }: { onOpenSafety(): void }) {
       <IconButton icon="close" label="Exit" accessibilityHint="Your progress is saved." onPress={navigateBack} />
       <Column fill style={styles.progress}>
         <Text variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-          Step {stepIndex + 1} of {steps.length} · {getRemainingMinutes({ steps, stepIndex })}&nbsp;min&nbsp;left
+          Step {formatNumber(stepIndex + 1)} of {formatNumber(steps.length)} ·{' '}
+          {formatNumber(getRemainingMinutes({ steps, stepIndex }))}&nbsp;min&nbsp;left
         </Text>
         <View aria-hidden style={styles.segments}>
           {steps.map((_, index) => (

@@ -8,7 +8,7 @@ import { endTransition, getCountdownSec, getFormCue, isGettingReady, isPaused } 
 import { useCurrentStep, usePlayerState } from '@/hooks/player/usePlayerState';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { TEXT_STYLES } from '@/theme';
-import { formatDuration } from '@/utils/format';
+import { formatDuration, formatNumber } from '@/utils/format';
 
 /** What the user reads from the floor: the state, the name, the countdown and one cue. */
 export function StepDisplay() {
@@ -62,7 +62,7 @@ function Countdown() {
       color={gettingReady ? 'positive' : 'primary'}
       style={isTablet && styles.tabletCountdown}
     >
-      {gettingReady ? countdownSec : formatDuration(countdownSec)}
+      {gettingReady ? formatNumber(countdownSec) : formatDuration(countdownSec)}
     </Text>
   );
 }

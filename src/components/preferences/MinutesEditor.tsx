@@ -1,5 +1,6 @@
 import { Column, OptionCard } from '@/components/ui';
 import { MINUTES_PER_DAY_OPTIONS, type Preferences } from '@/types/profile';
+import { formatCount } from '@/utils/format';
 
 import type { PreferenceEditorProps } from './PreferenceEditorProps';
 
@@ -17,7 +18,7 @@ export function MinutesEditor({ preferences, onChange }: PreferenceEditorProps) 
         <OptionCard
           key={minutesPerDay}
           role="radio"
-          title={`${minutesPerDay} minutes`}
+          title={formatCount(minutesPerDay, 'minute')}
           description={DESCRIPTIONS[minutesPerDay]}
           selected={preferences.minutesPerDay === minutesPerDay}
           onPress={() => onChange({ minutesPerDay })}

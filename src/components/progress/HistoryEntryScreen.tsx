@@ -19,9 +19,9 @@ import { useQuery } from '@/hooks/useQuery';
 import type { Feedback } from '@/types/log';
 import { deleteHistoryEntry } from '@/usecases/progress/deleteHistoryEntry';
 import { type HistoryDetail, loadHistoryDetail } from '@/usecases/progress/loadHistory';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, formatMinutes } from '@/utils/format';
 
-import { formatMinutes, formatRelativeDate } from './formatProgress';
+import { formatRelativeDate } from './formatProgress';
 import { PlayedStepRow } from './PlayedStepRow';
 
 const FEEDBACK_DESCRIPTIONS: Record<Feedback, string> = {

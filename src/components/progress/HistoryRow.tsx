@@ -9,8 +9,9 @@ import type { HistoryEntry } from '@/db/repositories/historyRepository';
 import { useToday } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import { loadRunCoverMovementId } from '@/usecases/progress/loadHistory';
+import { formatMinutes } from '@/utils/format';
 
-import { formatMinutes, formatRelativeDate } from './formatProgress';
+import { formatRelativeDate } from './formatProgress';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const today = useToday();

@@ -5,8 +5,7 @@ import { Column, Row, Text } from '@/components/ui';
 import type { WeekSummary } from '@/engines/progress';
 import { type ColorName, RADII, useTheme } from '@/theme';
 import type { Style } from '@/types/movement';
-
-import { formatMinutes } from './formatProgress';
+import { formatMinutes } from '@/utils/format';
 
 const STYLE_COLORS: Record<Style, ColorName> = {
   pilates: 'primary',

@@ -5,9 +5,9 @@ import { STYLE_LABELS } from '@/catalog/labels';
 import { Column, Row, Text } from '@/components/ui';
 import type { WeekSummary } from '@/engines/progress';
 import { LIGHT_COLORS, RADII, SPACING, ThemeContext } from '@/theme';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, formatMinutes } from '@/utils/format';
 
-import { formatMinutes, formatWeekRange } from './formatProgress';
+import { formatWeekRange } from './formatProgress';
 import { SorrelMark } from './SorrelMark';
 import { WeekChart } from './WeekChart';
 

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { Button, Column, IconBadge, type IconName, Row, Sheet, StatTiles, Text } from '@/components/ui';
 import type { ProgressTotals } from '@/engines/progress';
 import { usePremiumActive } from '@/hooks/useAppData';
-import { formatNumber } from '@/utils/format';
-
-import { formatMinutes } from './formatProgress';
+import { formatNumber, formatMinutes } from '@/utils/format';
 
 export function TotalsSection({ totals }: { totals: ProgressTotals }) {
   const premiumActive = usePremiumActive();

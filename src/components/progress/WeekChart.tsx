@@ -5,9 +5,7 @@ import { Column, Row, Text } from '@/components/ui';
 import type { DayActivity } from '@/engines/progress';
 import { useTheme } from '@/theme';
 import type { LocalDate } from '@/types/common';
-import { formatDate } from '@/utils/format';
-
-import { formatMinutes } from './formatProgress';
+import { formatDate, formatMinutes } from '@/utils/format';
 
 const BAR_WIDTH = 26;
 const BAR_RADIUS = 9;

@@ -1,11 +1,6 @@
 import type { LocalDate } from '@/types/common';
-import { formatCount, formatDate, formatNumber } from '@/utils/format';
+import { formatCount, formatDate, formatMinutes } from '@/utils/format';
 import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK } from '@/utils/localDate';
-
-/** Returns whole minutes without a unit. Time that would round to 0 reads "<1". */
-export function formatMinutes(minutes: number): string {
-  return minutes > 0 && Math.round(minutes) === 0 ? `<${formatNumber(1)}` : formatNumber(minutes);
-}
 
 export function formatActivity(sessionCount: number, activeMinutes: number): string {
   return `${formatCount(sessionCount, 'session')} · ${formatMinutes(activeMinutes)} min`;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useRetryExpiry } from '@/hooks/useRetryExpiry';
 import { listHourLabels, parseClockTime, toClockTime } from '@/utils/clockTime';
-import { formatNumber } from '@/utils/format';
+import { formatTwoDigits } from '@/utils/format';
 
 import { Button, IndexPicker, Row } from '../ui';
 
@@ -33,5 +33,5 @@ export function TimeForm({ initialTime, onSave }: TimeFormProps) {
 }
 
 function listMinuteLabels(): string[] {
-  return Array.from({ length: MINUTES_PER_HOUR }, (_, minute) => formatNumber(minute).padStart(2, formatNumber(0)));
+  return Array.from({ length: MINUTES_PER_HOUR }, (_, minute) => formatTwoDigits(minute));
 }

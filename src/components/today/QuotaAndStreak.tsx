@@ -9,7 +9,7 @@ export function QuotaAndStreak({ overview: { remainingFreeRuns, streak } }: { ov
     <Row wrap justify="space-between" gap="xs">
       {remainingFreeRuns !== null && (
         <Text variant="small" color="textSecondary">
-          {remainingFreeRuns} of {FREE_RUNS_PER_WEEK} free sessions left this week
+          {formatNumber(remainingFreeRuns)} of {formatNumber(FREE_RUNS_PER_WEEK)} free sessions left this week
         </Text>
       )}
       {streak > 0 && (

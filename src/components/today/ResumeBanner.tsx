@@ -8,6 +8,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useTheme } from '@/theme';
 import type { SessionRun } from '@/types/run';
 import { discardRun } from '@/usecases/runs/discardRun';
+import { formatNumber } from '@/utils/format';
 
 export function ResumeBanner({ run }: { run: SessionRun }) {
   const { colors } = useTheme();
@@ -29,7 +30,8 @@ export function ResumeBanner({ run }: { run: SessionRun }) {
           </Text>
           <Text variant="bodyStrong">{run.title}</Text>
           <Text variant="small" color="textSecondary">
-            Step {stepNumber} of {run.steps.length} · {getRemainingMinutes(run)} min left
+            Step {formatNumber(stepNumber)} of {formatNumber(run.steps.length)} ·{' '}
+            {formatNumber(getRemainingMinutes(run))} min left
           </Text>
         </Column>
         <Row wrap gap="md" style={styles.text}>
