@@ -90,8 +90,10 @@ export function rasterizeTriangles(
     // `| 0` keeps the loop counters in integer registers.
     const endY = Math.min(height, Math.ceil(vertices[bottom + 1]) | 0);
     for (let y = Math.max(0, Math.ceil(topY) | 0); y < endY; y++) {
+      // Each edge is evaluated from its upper vertex, so both of its triangles round it identically.
       const longEdgeX = Math.ceil(topX + longSlope * (y - topY)) | 0;
-      const shortEdgeX = Math.ceil(middleX + (y < middleY ? upperSlope : lowerSlope) * (y - middleY)) | 0;
+      const shortEdgeX =
+        Math.ceil(y < middleY ? topX + upperSlope * (y - topY) : middleX + lowerSlope * (y - middleY)) | 0;
       if (longEdgeX === shortEdgeX) continue;
       const startX = Math.max(0, Math.min(longEdgeX, shortEdgeX));
       const endX = Math.min(width, Math.max(longEdgeX, shortEdgeX));
