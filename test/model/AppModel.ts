@@ -55,13 +55,18 @@ export class AppModel {
   }
 
   get totals() {
-    const { logs, schedules } = this.data;
-    const logDates = logs.map((log) => log.date);
+    const { logs } = this.data;
     return {
       sessionCount: logs.length,
       activeMinutes: logs.reduce((totalSec, log) => totalSec + log.playedSec, 0) / 60,
-      streak: calculateExpectedStreak({ schedules, logDates, freeRunDates: this.freeRunDates, today: this.today }),
+      streak: this.calculateStreak(this.today),
     };
+  }
+
+  calculateStreak(containedDate) {
+    const { data, freeRunDates, today } = this;
+    const logDates = data.logs.map((log) => log.date);
+    return calculateExpectedStreak({ schedules: data.schedules, logDates, freeRunDates, today }, containedDate);
   }
 
   getEnrollment(programId) {
@@ -119,7 +124,7 @@ export class AppModel {
     const watchLog = this.data.logs.find(({ planId, guided }) => planId === run.planId && !guided);
     if (watchLog) Object.assign(watchLog, log);
     else this.data.logs.push({ ...log, date: this.today });
-    this.awardMilestones();
+    this.awardMilestones(watchLog?.date ?? this.today);
 
     const { kind, programId, dayNumber } = run.source;
     if (kind !== 'program' || dayNumber !== this.getEnrollment(programId).currentDay) return;
@@ -131,17 +136,17 @@ export class AppModel {
     if (this.data.logs.some((log) => log.planId === planId)) return;
     const playedSec = steps.reduce((totalSec, step) => totalSec + step.playedSec, 0);
     this.data.logs.push({ runId: id, planId, playedSec, guided: false, date });
-    this.awardMilestones();
+    this.awardMilestones(date);
   }
 
-  awardMilestones() {
-    const { sessionCount, activeMinutes, streak } = this.totals;
+  awardMilestones(logDate) {
+    const { sessionCount, activeMinutes } = this.totals;
     const conditions = {
       first_session: sessionCount >= 1,
       sessions_5: sessionCount >= 5,
       sessions_25: sessionCount >= 25,
       sessions_100: sessionCount >= 100,
-      streak_7: streak >= 7,
+      streak_7: this.calculateStreak(logDate) >= 7,
       minutes_300: activeMinutes >= 300,
     };
     this.data.milestones = Object.keys(conditions).filter(

@@ -12,9 +12,9 @@ export function getMonday(date) {
   return addDays(date, -((getWeekday(date) + 6) % 7));
 }
 
-/** Restates the streak's rules, forward in time and without the engine's code. */
-export function calculateExpectedStreak({ schedules, logDates, freeRunDates, today }) {
-  let streakStartDate = '';
+/** Returns the streak that contains `containedDate`. It restates the rules without the engine's code. */
+export function calculateExpectedStreak({ schedules, logDates, freeRunDates, today }, containedDate) {
+  let streakDates = [...new Set(logDates)];
 
   for (let date = schedules[0].startDate; date < today; date = addDays(date, 1)) {
     const { preferredDays } = schedules.findLast(({ startDate }) => startDate <= date);
@@ -27,7 +27,8 @@ export function calculateExpectedStreak({ schedules, logDates, freeRunDates, tod
     const hasScheduleChange = schedules.some(({ startDate }) => startDate > date && startDate < nextDate);
     const isQuotaExhausted =
       freeRunDates.filter((runDate) => runDate >= getMonday(date) && runDate <= date).length >= 2;
-    if (hasEnded && !hasLog && !hasScheduleChange && !isQuotaExhausted) streakStartDate = nextDate;
+    if (!hasEnded || hasLog || hasScheduleChange || isQuotaExhausted) continue;
+    streakDates = streakDates.filter((logDate) => (date < containedDate ? logDate > date : logDate < date));
   }
-  return new Set(logDates.filter((date) => date >= streakStartDate)).size;
+  return streakDates.length;
 }

@@ -9,5 +9,5 @@ export {
   type MilestoneProgress,
   type ProgressTotals,
 } from './milestones';
-export { calculateStreak, listMissedWindows, type StreakInput } from './streak';
+export { calculateStreak, calculateStreakContaining, listMissedWindows, type StreakInput } from './streak';
 export { type DayActivity, sumActiveMinutes, summarizeWeek, type WeekSummary } from './weekSummary';

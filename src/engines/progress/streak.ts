@@ -19,9 +19,22 @@ interface StreakWindow {
 
 /** Returns the number of distinct log dates after the last missed window (docs/progress.md). */
 export function calculateStreak(input: StreakInput): number {
+  return calculateStreakContaining(input, input.today);
+}
+
+/** Returns the number of distinct log dates between the missed windows before and after `date`. */
+export function calculateStreakContaining(input: StreakInput, date: LocalDate): number {
   const logDays = new Set(input.logDates.map(toEpochDay));
-  const [lastMissedWindow] = iterateMissedWindows(input, logDays);
-  return lastMissedWindow ? [...logDays].filter((day) => day > lastMissedWindow.lastDay).length : logDays.size;
+  let startDay = -Infinity;
+  let endDay = Infinity;
+  for (const { firstDay, lastDay } of iterateMissedWindows(input, logDays)) {
+    if (lastDay < toEpochDay(date)) {
+      startDay = lastDay + 1;
+      break;
+    }
+    endDay = firstDay - 1;
+  }
+  return [...logDays].filter((day) => day >= startDay && day <= endDay).length;
 }
 
 /** Returns the missed windows whose last day is `startDate` or later, oldest first. */

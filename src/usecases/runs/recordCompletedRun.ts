@@ -6,13 +6,14 @@ import { saveRun } from '@/db/repositories/runRepository';
 import { findNewestWeightEntry } from '@/db/repositories/weightRepository';
 import { listSessionStyles } from '@/engines/plan';
 import { calculateActiveMinutes, listPlayedSteps } from '@/engines/player';
-import { calculateKcal, listReachedMilestones } from '@/engines/progress';
+import { calculateKcal, calculateStreakContaining, listReachedMilestones } from '@/engines/progress';
 import { createId } from '@/services/randomValues';
+import type { WorkoutLog } from '@/types/log';
 import type { SessionRun } from '@/types/run';
 
 import type { RequestContext } from '../Dependencies';
 import { advanceEnrollment } from './programProgress';
-import { loadStreak } from '../streak/loadStreak';
+import { loadStreakInput } from '../streak/loadStreak';
 
 interface Completion {
   run: SessionRun;
@@ -38,7 +39,7 @@ export async function recordCompletedRun(
 
   const playedSteps = listPlayedSteps(run.steps);
   const weightEntry = await findNewestWeightEntry(database);
-  await saveLog(database, {
+  const log = {
     id: watchLog?.id ?? createId(),
     runId: run.id,
     date: watchLog?.date ?? run.lastOpenedDate,
@@ -48,19 +49,22 @@ export async function recordCompletedRun(
     styles: listSessionStyles(playedSteps),
     guided,
     feedback: null,
-  });
+  };
 
-  await awardMilestones(database, context, run.id);
+  await saveLog(database, log);
+  await awardMilestones(database, context, log);
   if (run.programDay) await advanceEnrollment(database, run.programDay);
   await deleteDailyPlansAfter(database, context.today);
 }
 
-async function awardMilestones(database: Database, { now, today }: RequestContext, runId: string): Promise<void> {
-  const totals = { ...(await getLogTotals(database)), streak: await loadStreak(database, today) };
+async function awardMilestones(database: Database, { now, today }: RequestContext, log: WorkoutLog): Promise<void> {
+  // A completion from the watch can arrive after its streak has ended.
+  const streak = calculateStreakContaining(await loadStreakInput(database, today), log.date);
+  const totals = { ...(await getLogTotals(database)), streak };
   const earnedKinds = (await listMilestones(database)).map((milestone) => milestone.kind);
   const newKinds = listReachedMilestones(totals).filter((kind) => !earnedKinds.includes(kind));
   await saveMilestones(
     database,
-    newKinds.map((kind) => ({ id: createId(), kind, earnedAt: now, runId })),
+    newKinds.map((kind) => ({ id: createId(), kind, earnedAt: now, runId: log.runId })),
   );
 }

@@ -62,6 +62,17 @@ describe('a completion', () => {
     expect(await listLogs(dependencies)).toMatchObject([{ activeMinutes: (steps[0].sec + steps[1].sec) / 60 }]);
   });
 
+  it('earns the 7-day milestone when it arrives out of order, after its streak has ended', async () => {
+    const { dependencies, snapshot } = await createPairedDevices();
+    dependencies.clock.setTime('2027-02-01T09:00');
+
+    for (const day of ['18', '04', '15', '06', '13', '08', '11']) {
+      await receiveCompletion(dependencies, createWatchCompletion(snapshot, Date.parse(`2027-01-${day}T09:00`)));
+    }
+
+    expect((await listMilestones(dependencies.database)).map(({ kind }) => kind)).toContain('streak_7');
+  });
+
   it('finishes the day and counts for the streak, outside the quota', async () => {
     const { dependencies, completion } = await createPairedDevices();
 
