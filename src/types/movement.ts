@@ -63,7 +63,7 @@ export interface Movement {
   /** The sentence that is shown and spoken in the get-ready interval. It names no side. */
   setupCue: string;
   instructions: string[];
-  /** Short spoken form cues. They name no side. */
+  /** Short spoken form cues. They name no side. With `setupCue`, the first must tell a listener what to do. */
   cues: string[];
   commonMistakes: string[];
   /** Entries start with "Easier: " or "Harder: ", and both kinds are present. */

@@ -25,7 +25,12 @@ export const FLOOR_MOVEMENTS: MovementDefinition[] = [
       'Pause with your hips square to the mat and your eyes down.',
       'Inhale, lower your hand and knee, and repeat on the same side.',
     ],
-    cues: ['Reach long, not high.', 'Balance a teacup on your lower back.', 'Push into your supporting hand.'],
+    cues: [
+      'Reach one leg back and the opposite arm forward.',
+      'Reach long, not high.',
+      'Balance a teacup on your lower back.',
+      'Push into your supporting hand.',
+    ],
     commonMistakes: ['The lower back sags as the leg lifts too high.', 'The hip of the lifted leg rolls open.'],
     modifications: [
       'Easier: Keep both hands down and move only your leg.',
@@ -55,7 +60,12 @@ export const FLOOR_MOVEMENTS: MovementDefinition[] = [
       'Exhale and lift your right leg to hip height.',
       'Hold and breathe evenly, in one line from your head to your lifted heel.',
     ],
-    cues: ['Lift out of your lower shoulder.', 'Reach out through your lifted heel.', 'Stack your shoulders.'],
+    cues: [
+      'Reach your top arm up and lift your top leg.',
+      'Lift out of your lower shoulder.',
+      'Reach out through your lifted heel.',
+      'Stack your shoulders.',
+    ],
     commonMistakes: ['The body sinks into the supporting shoulder.', 'The top hip rolls forward and the leg drops.'],
     modifications: [
       'Easier: Keep the foot of your long leg on the mat.',

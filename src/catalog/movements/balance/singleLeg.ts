@@ -24,7 +24,12 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Keep your hips level and your standing knee soft.',
       'Look at one spot ahead and breathe evenly as you hold.',
     ],
-    cues: ['Spread your toes on the mat.', 'Keep your hips level.', 'Grow tall over your standing leg.'],
+    cues: [
+      'Lift one knee in front of you and balance.',
+      'Spread your toes on the mat.',
+      'Keep your hips level.',
+      'Grow tall over your standing leg.',
+    ],
     commonMistakes: ['The standing hip juts out to the side.', 'The body leans back as the knee lifts.'],
     modifications: [
       'Easier: Keep the toes of your lifted foot on the mat, or touch a wall.',
@@ -55,7 +60,12 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Pause, keeping your body upright.',
       'Inhale and lower the leg until the foot hovers just above the mat.',
     ],
-    cues: ['Lead with your heel.', 'Keep your body upright.', 'Lower slowly.'],
+    cues: [
+      'Lift one leg out to the side, then lower it.',
+      'Lead with your heel.',
+      'Keep your body upright.',
+      'Lower slowly.',
+    ],
     commonMistakes: ['The body tips sideways to get the leg higher.', 'The toes turn up to the ceiling.'],
     modifications: [
       'Easier: Hold a wall, and tap your foot down between lifts.',
@@ -121,7 +131,12 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Join your palms at your chest, then exhale and sit your hips back.',
       'Hold with a long spine, and sink a little on each exhale.',
     ],
-    cues: ['Sit your hips back.', 'Keep your lifted foot flexed.', 'Let your top knee fall open.'],
+    cues: [
+      'Cross an ankle above your knee, and sink down.',
+      'Sit your hips back.',
+      'Keep your lifted foot flexed.',
+      'Let your top knee fall open.',
+    ],
     commonMistakes: [
       'The ankle rests on the kneecap instead of the thigh.',
       'The back rounds and the hips swing to one side.',
@@ -154,7 +169,12 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Keep your chest and hips facing forward.',
       'Breathe evenly and reach out through both hands and your lifted foot.',
     ],
-    cues: ['Reach out in every direction.', 'Tip in one piece.', 'Keep your chest facing forward.'],
+    cues: [
+      'Tip sideways until one foot floats up.',
+      'Reach out in every direction.',
+      'Tip in one piece.',
+      'Keep your chest facing forward.',
+    ],
     commonMistakes: [
       'The waist bends instead of the whole body tilting.',
       'The lifted leg drifts forward and the hips fold.',
@@ -188,7 +208,12 @@ export const SINGLE_LEG_MOVEMENTS: MovementDefinition[] = [
       'Keep your shoulders above your hips and your standing leg long.',
       'Breathe evenly, and lift the leg a little on each exhale.',
     ],
-    cues: ['Stand tall, without leaning back.', 'Reach out through your lifted leg.', 'Lift from your low belly.'],
+    cues: [
+      'Lift one knee, then straighten the leg forward.',
+      'Stand tall, without leaning back.',
+      'Reach out through your lifted leg.',
+      'Lift from your low belly.',
+    ],
     commonMistakes: ['The body leans back to raise the leg.', 'The standing knee bends and the pelvis tucks under.'],
     modifications: ['Easier: Hold the leg lower, or keep the knee slightly bent.', 'Harder: Reach both arms overhead.'],
   },

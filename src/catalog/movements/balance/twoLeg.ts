@@ -150,7 +150,12 @@ export const TWO_LEG_MOVEMENTS: MovementDefinition[] = [
       'Exhale and bend your knees into a half squat, heels high and back upright.',
       'Inhale and straighten your legs without lowering your heels.',
     ],
-    cues: ['Keep your heels high.', 'Slide down an imaginary wall.', 'Point your knees over your toes.'],
+    cues: [
+      'Rise onto your toes, then bend your knees.',
+      'Keep your heels high.',
+      'Slide down an imaginary wall.',
+      'Point your knees over your toes.',
+    ],
     commonMistakes: ['The heels sink as the knees bend.', 'The knees knock in or the ankles roll out.'],
     modifications: [
       'Easier: Bend only a little, with one hand on a wall.',

@@ -25,7 +25,12 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
       'Join your palms, then inhale and raise them overhead.',
       'Look at one spot and breathe slowly, letting yourself sway a little.',
     ],
-    cues: ['Press foot and leg into each other.', 'Point both hip bones straight ahead.', 'Root down and grow tall.'],
+    cues: [
+      'Rest one foot on your calf or inner thigh.',
+      'Press foot and leg into each other.',
+      'Point both hip bones straight ahead.',
+      'Root down and grow tall.',
+    ],
     commonMistakes: ['The foot presses on the side of the knee.', 'The standing hip pushes out to the side.'],
     modifications: [
       'Easier: Rest your heel on your ankle with your toes on the mat, hands at your chest.',
@@ -56,7 +61,12 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
       'Stop when your arms, back and lifted leg are level with the floor.',
       'Look down, keep your hips level and breathe steadily.',
     ],
-    cues: ['Reach from fingertips to heel.', 'Point your lifted toes at the floor.', 'Keep your standing knee soft.'],
+    cues: [
+      'Tip forward as one leg lifts behind you.',
+      'Reach from fingertips to heel.',
+      'Point your lifted toes at the floor.',
+      'Keep your standing knee soft.',
+    ],
     commonMistakes: ['The lifted hip rolls open.', 'The chest drops below the hips while the leg hangs low.'],
     modifications: [
       'Easier: Tip only halfway, with your hands on your hips or on a wall.',
@@ -87,7 +97,12 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
       'Stack your right hip over your left, and reach your right arm straight up.',
       'Breathe steadily, with little or no weight on your lower hand.',
     ],
-    cues: ['Stack your hips and shoulders.', 'Press out through your lifted heel.', 'Stay light on your fingertips.'],
+    cues: [
+      'Reach one hand down and lift your back leg.',
+      'Stack your hips and shoulders.',
+      'Press out through your lifted heel.',
+      'Stay light on your fingertips.',
+    ],
     commonMistakes: ['The chest and top hip roll toward the floor.', 'The standing foot and knee turn inward.'],
     modifications: [
       'Easier: Practice with your back against a wall, and keep your top hand on your hip.',
@@ -150,6 +165,7 @@ export const YOGA_POSE_MOVEMENTS: MovementDefinition[] = [
       'Keep your elbows lifted and breathe into your upper back.',
     ],
     cues: [
+      'Cross your thighs, cross your elbows and sit.',
       'Squeeze everything toward the middle.',
       'Lift your elbows as your hips sink.',
       'Breathe between your shoulder blades.',

@@ -24,7 +24,12 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and glide forward an inch or two, until you feel the front of your left hip.',
       'Stay there and breathe, keeping the tuck.',
     ],
-    cues: ['Tuck your tailbone first.', 'Squeeze the glute of the kneeling leg.', 'A small shift is enough.'],
+    cues: [
+      'Tuck under and glide a little forward.',
+      'Tuck your tailbone first.',
+      'Squeeze the glute of the kneeling leg.',
+      'A small shift is enough.',
+    ],
     commonMistakes: ['Arching the lower back to lunge farther.', 'Letting the hips turn away from the front.'],
     modifications: [
       'Easier: Pad the knee with a folded towel and hold a chair.',

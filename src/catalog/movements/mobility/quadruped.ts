@@ -87,7 +87,11 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and return until your hips are above your knee.',
       'Keep your left knee straight and your spine long throughout.',
     ],
-    cues: ['Keep the side leg long.', 'Ease back until the inner thigh stretches.'],
+    cues: [
+      'Rock your hips back, then forward again.',
+      'Keep the side leg long.',
+      'Ease back until the inner thigh stretches.',
+    ],
     commonMistakes: ['Rounding the back as the hips travel.', 'Bouncing at the end of the range.'],
     modifications: [
       'Easier: Bend the side leg a little and rock only a few inches.',

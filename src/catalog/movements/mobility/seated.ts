@@ -89,7 +89,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and lift your knees through the center, pivoting on your heels.',
       'Exhale and lower them to the right, keeping your chest lifted.',
     ],
-    cues: ['Pivot on your heels.', 'Let the turn come from your hips.', 'Keep your chest proud as you switch.'],
+    cues: [
+      'Lower both knees to one side, then the other.',
+      'Pivot on your heels.',
+      'Let the turn come from your hips.',
+      'Keep your chest proud as you switch.',
+    ],
     commonMistakes: ['Forcing the knees down to the floor.', 'Setting the feet so close that the legs stack.'],
     modifications: [
       'Easier: Lean farther back and lower your knees only partway.',

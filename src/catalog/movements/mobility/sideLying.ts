@@ -26,6 +26,7 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Inhale there, then exhale and bring your left hand back over your right.',
     ],
     cues: [
+      'Sweep your top arm open, then close it.',
       'Keep your knees stacked and still.',
       'Let your chest turn with your arm.',
       'Watch your hand as it travels.',

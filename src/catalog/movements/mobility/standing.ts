@@ -287,7 +287,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press through your left foot to rise to the center.',
       'Sink to the right on your next inhale, and keep alternating.',
     ],
-    cues: ['Keep the bent leg’s heel down.', 'Turn the long leg’s toes to the sky.', 'Reach forward as you sit low.'],
+    cues: [
+      'Sit low over one heel, then the other.',
+      'Keep the bent leg’s heel down.',
+      'Turn the long leg’s toes to the sky.',
+      'Reach forward as you sit low.',
+    ],
     commonMistakes: ['Lifting the heel of the bent leg to get lower.', 'Letting the bent knee fall inside the foot.'],
     modifications: [
       'Easier: Go halfway down and keep both feet flat.',

@@ -54,7 +54,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Exhale and draw your legs toward you until you feel your left outer hip.',
       'Stay and breathe slowly, keeping your left foot flexed and that knee wide.',
     ],
-    cues: ['Flex the foot that is on top.', 'Ease the crossed knee away from you.', 'Let your tailbone stay heavy.'],
+    cues: [
+      'Hold your lower thigh and draw it toward you.',
+      'Flex the foot that is on top.',
+      'Ease the crossed knee away from you.',
+      'Let your tailbone stay heavy.',
+    ],
     commonMistakes: ['Straining the head and shoulders up to reach the leg.', 'Letting the crossed ankle roll in.'],
     modifications: [
       'Easier: Leave the lower foot on the mat and rest your arms.',

@@ -56,7 +56,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Inhale and reach your fingers toward your heels. Your feet stay on the mat.',
       'Exhale and lower with control.',
     ],
-    cues: ['Think long and low.', 'Reach your fingers toward your heels.', 'Keep your eyes on the mat.'],
+    cues: [
+      'Float your chest and arms just off the mat.',
+      'Think long and low.',
+      'Reach your fingers toward your heels.',
+      'Keep your eyes on the mat.',
+    ],
     commonMistakes: ['Looking forward and creasing the neck.', 'Letting the feet lift and the lower back take over.'],
     modifications: [
       'Easier: Leave your hands on the mat as your chest lifts.',
@@ -87,7 +92,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Lengthen your arms as far as your back stays comfortable, with your belly lifted and your thighs down.',
       'Exhale and lay your belly, ribs and chest back on the mat.',
     ],
-    cues: ['Make one long, even curve.', 'Draw your shoulders away from your ears.', 'Keep your belly lifted.'],
+    cues: [
+      'Lift your chest, press higher, then lower.',
+      'Make one long, even curve.',
+      'Draw your shoulders away from your ears.',
+      'Keep your belly lifted.',
+    ],
     commonMistakes: ['Hanging between the shoulders on locked elbows.', 'Throwing the head back.'],
     modifications: [
       'Easier: Keep your elbows well bent and your lowest ribs on the mat.',
@@ -180,7 +190,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Keep switching in a steady flutter with your trunk still.',
       'Inhale for four beats and exhale for four.',
     ],
-    cues: ['Reach long from fingers to toes.', 'Keep your trunk calm.', 'Look down and slightly ahead.'],
+    cues: [
+      'Flutter your opposite arm and leg.',
+      'Reach long from fingers to toes.',
+      'Keep your trunk calm.',
+      'Look down and slightly ahead.',
+    ],
     commonMistakes: ['Bending the knees instead of lifting from the hips.', 'Rocking from side to side.'],
     modifications: [
       'Easier: Lift one arm and the opposite leg slowly while the others rest.',

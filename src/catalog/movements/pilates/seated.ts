@@ -90,7 +90,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and hold the curve.',
       'Exhale to curl forward over your hips, then sit tall again.',
     ],
-    cues: ['Start by tucking your tailbone.', 'Scoop your belly into a C.', 'Keep your feet on the mat.'],
+    cues: [
+      'Roll halfway back, then come up tall.',
+      'Start by tucking your tailbone.',
+      'Scoop your belly into a C.',
+      'Keep your feet on the mat.',
+    ],
     commonMistakes: ['Leaning back with a straight spine.', 'Going so low that the feet lift or the belly bulges.'],
     modifications: [
       'Easier: Hold the backs of your thighs for support.',
@@ -152,7 +157,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and roll back only as far as your shoulder blades.',
       'Exhale, roll up and pause with your feet off the mat.',
     ],
-    cues: ['Keep the same round shape.', 'Roll only to your shoulder blades.', 'Find your balance at the top.'],
+    cues: [
+      'Roll to your shoulder blades and back up.',
+      'Keep the same round shape.',
+      'Roll only to your shoulder blades.',
+      'Find your balance at the top.',
+    ],
     commonMistakes: ['Throwing the head back or rolling onto the neck.', 'Kicking the feet to come back up.'],
     modifications: [
       'Easier: Hold behind your thighs and make a looser ball.',
@@ -183,7 +193,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and roll back to your shoulder blades.',
       'Exhale, roll up to your balance and clap again.',
     ],
-    cues: ['Clap from your hips.', 'Keep your back round as you roll.', 'Keep your head off the mat.'],
+    cues: [
+      'Clap your feet, roll back and come up.',
+      'Clap from your hips.',
+      'Keep your back round as you roll.',
+      'Keep your head off the mat.',
+    ],
     commonMistakes: ['Rolling back onto the neck.', 'Flattening the lower back so the roll thumps.'],
     modifications: [
       'Easier: Stay in the balance and clap, without rolling.',

@@ -25,7 +25,12 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Stop before your top hip rolls back.',
       'Inhale and close the knee slowly.',
     ],
-    cues: ['Keep your heels together.', 'Stack one hip over the other.', 'Close as slowly as you open.'],
+    cues: [
+      'Open your top knee, then close it.',
+      'Keep your heels together.',
+      'Stack one hip over the other.',
+      'Close as slowly as you open.',
+    ],
     commonMistakes: ['Rolling the pelvis back to lift the knee higher.', 'Letting the knee drop shut.'],
     modifications: [
       'Easier: Open halfway, with your back against a wall.',

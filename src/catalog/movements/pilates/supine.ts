@@ -56,7 +56,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Inhale at the top, with your weight on your shoulder blades.',
       'Exhale and lower slowly, from your upper back to your tailbone.',
     ],
-    cues: ['Press evenly through both feet.', 'Reach your knees over your toes.', 'Keep your ribs soft.'],
+    cues: [
+      'Lift your hips, then lower them slowly.',
+      'Press evenly through both feet.',
+      'Reach your knees over your toes.',
+      'Keep your ribs soft.',
+    ],
     commonMistakes: ['Lifting so high that the lower back arches.', 'Letting the knees drift apart or fall together.'],
     modifications: [
       'Easier: Lift your hips only a few inches.',
@@ -88,6 +93,7 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Repeat with the other leg, and keep alternating.',
     ],
     cues: [
+      'Tap one foot down, then the other.',
       'Move from your hip and keep the knee bent.',
       'Tap lightly, as if testing the water.',
       'Keep your back quiet on the mat.',
@@ -125,7 +131,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Exhale and sweep it out to the side and back to the top.',
       'Pause at the top of each circle. After five, change direction if you like.',
     ],
-    cues: ['Keep both hips heavy on the mat.', 'Across, down, around and up.', 'Press your arms into the floor.'],
+    cues: [
+      'Circle the leg while your hips stay still.',
+      'Keep both hips heavy on the mat.',
+      'Across, down, around and up.',
+      'Press your arms into the floor.',
+    ],
     commonMistakes: ['Circling so wide that the pelvis rocks.', 'Lifting the chin and tensing the shoulders.'],
     modifications: [
       'Easier: Bend your lower knee with the foot flat, and soften the lifted knee.',
@@ -156,7 +167,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Exhale, flex your left foot and lower the leg until your thighs are level.',
       'Inhale, point your toes and kick the leg back up. Your hips stay high throughout.',
     ],
-    cues: ['Keep your hips high and level.', 'Flex to lower, point to lift.', 'Press down through your standing foot.'],
+    cues: [
+      'Lower and lift the leg, with your hips still.',
+      'Keep your hips high and level.',
+      'Flex to lower, point to lift.',
+      'Press down through your standing foot.',
+    ],
     commonMistakes: [
       'Letting one hip sag as the leg lowers.',
       'Rolling the weight from the shoulder blades onto the neck.',
@@ -190,7 +206,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Exhale and circle them down, across to the other side and back to the top.',
       'Pause, then circle the other way. Your pelvis stays on the mat.',
     ],
-    cues: ['Move both legs as one.', 'Keep both shoulders on the mat.', 'Scoop your belly to bring the legs home.'],
+    cues: [
+      'Circle both legs to the side, down and around.',
+      'Move both legs as one.',
+      'Keep both shoulders on the mat.',
+      'Scoop your belly to bring the legs home.',
+    ],
     commonMistakes: ['Lowering the legs so far that the back arches.', 'Letting one leg slide past the other.'],
     modifications: [
       'Easier: Bend your knees and draw a small circle with them.',

@@ -25,7 +25,12 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
       'Inhale at the top, looking toward your knees.',
       'Exhale and lower slowly, keeping your pelvis still.',
     ],
-    cues: ['Let your head rest heavy in your hands.', 'Slide your ribs toward your hips.', 'Keep your tailbone down.'],
+    cues: [
+      'Exhale to curl up, then lower slowly.',
+      'Let your head rest heavy in your hands.',
+      'Slide your ribs toward your hips.',
+      'Keep your tailbone down.',
+    ],
     commonMistakes: ['Pulling on the head and jamming the chin into the chest.', 'Tucking the pelvis to get higher.'],
     modifications: [
       'Easier: Lift only your head and the tops of your shoulders.',
@@ -56,7 +61,12 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
       'Pump your straight arms a few inches up and down.',
       'Inhale for five pumps and exhale for five, keeping your trunk still.',
     ],
-    cues: ['Breathe in for five, and out for five.', 'Pump from your shoulders.', 'Keep your lower back heavy.'],
+    cues: [
+      'Pump your arms as you breathe in fives.',
+      'Breathe in for five, and out for five.',
+      'Pump from your shoulders.',
+      'Keep your lower back heavy.',
+    ],
     commonMistakes: [
       'Holding the legs so low that the back arches.',
       'Flapping the wrists instead of moving the whole arm.',
@@ -90,7 +100,12 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
       'Exhale and switch legs, moving your hands to the other shin.',
       'Keep switching, with a quick inhale between sides and your trunk still.',
     ],
-    cues: ['Reach the long leg away from you.', 'Stay lifted as you switch.', 'Open your elbows as the knee comes in.'],
+    cues: [
+      'Switch legs with each exhale.',
+      'Reach the long leg away from you.',
+      'Stay lifted as you switch.',
+      'Open your elbows as the knee comes in.',
+    ],
     commonMistakes: ['Rocking from side to side with each switch.', 'Letting the shoulders sink back toward the mat.'],
     modifications: [
       'Easier: Rest your head down and reach the long leg higher.',

@@ -57,6 +57,7 @@ export const SUPINE_ROLL_MOVEMENTS: MovementDefinition[] = [
       'Exhale, tuck your tailbone and roll down to the mat.',
     ],
     cues: [
+      'Curl up over your legs, sit tall and roll down.',
       'Keep your hands light and your elbows wide.',
       'Reach through your heels.',
       'Grow tall before you roll down.',
@@ -91,7 +92,12 @@ export const SUPINE_ROLL_MOVEMENTS: MovementDefinition[] = [
       'Lift your chest and reach your arms parallel to your legs.',
       'Exhale and roll down slowly, leaving your legs where they are.',
     ],
-    cues: ['Keep your toes on one spot.', 'Lift your chest at the top.', 'Roll away from your legs slowly.'],
+    cues: [
+      'Roll up into a V, then slowly back down.',
+      'Keep your toes on one spot.',
+      'Lift your chest at the top.',
+      'Roll away from your legs slowly.',
+    ],
     commonMistakes: ['Swinging the legs down to lever the body up.', 'Slumping into the lower back at the top.'],
     modifications: [
       'Easier: Bend your knees into tabletop, or keep your feet on the mat.',

@@ -57,6 +57,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press your shins down to come upright.',
     ],
     cues: [
+      'Lean back in one piece, then rise.',
       'Stay in one line from knees to head.',
       'Keep your hips pressing forward.',
       'Press your shins down to rise.',

@@ -26,6 +26,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Exhale and lower your chest as your arms return to the T.',
     ],
     cues: [
+      'Sweep your arms back as your chest lifts.',
       'Pull your chest forward through your arms.',
       'Keep your arms high as they sweep.',
       'Leave your feet on the mat.',

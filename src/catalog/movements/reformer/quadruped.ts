@@ -26,6 +26,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Inhale and step each foot back, keeping your back round.',
     ],
     cues: [
+      'Take small steps in, and then back out.',
       'Lift your ribs into a dome.',
       'Pull each foot in with your belly.',
       'Let your head hang between your arms.',
@@ -60,7 +61,12 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and pull that knee in toward your chest.',
       'Set it down and switch legs. Your back keeps its curve.',
     ],
-    cues: ['Put the accent on the pull in.', 'Keep your back round and still.', 'Press the floor away.'],
+    cues: [
+      'Send one knee back, then pull it in.',
+      'Put the accent on the pull in.',
+      'Keep your back round and still.',
+      'Press the floor away.',
+    ],
     commonMistakes: ['Losing the curve as the knee travels back.', 'Rocking the shoulders back and forth.'],
     modifications: [
       'Easier: Slide your knee along the mat in a smaller range.',

@@ -25,7 +25,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and bring your fingertips toward each other in front of your chest.',
       'Inhale and open again, keeping the same curve.',
     ],
-    cues: ['Keep your arms round.', 'Let your shoulders slide down.', 'Open wide as you breathe in.'],
+    cues: [
+      'Bring your fingertips together, then open.',
+      'Keep your arms round.',
+      'Let your shoulders slide down.',
+      'Open wide as you breathe in.',
+    ],
     commonMistakes: ['Letting the elbows droop below the wrists.', 'Opening so far that the ribs poke forward.'],
     modifications: [
       'Easier: Sit on a cushion or a chair and hold your arms lower.',
@@ -118,7 +123,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and return to the center.',
       'Lean to the other side, keeping both sitting bones down.',
     ],
-    cues: ['Lift up and out of your waist.', 'Keep your head between your arms.', 'Anchor both sitting bones.'],
+    cues: [
+      'Lean to one side, then the other.',
+      'Lift up and out of your waist.',
+      'Keep your head between your arms.',
+      'Anchor both sitting bones.',
+    ],
     commonMistakes: ['Collapsing into the lower side of the waist.', 'Moving only the arms while the ribs stay put.'],
     modifications: [
       'Easier: Cross your arms over your chest.',

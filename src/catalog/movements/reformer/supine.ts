@@ -56,7 +56,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Inhale and bend your knees back out to the sides.',
       'Keep your heels touching and your tailbone down.',
     ],
-    cues: ['Keep your heels glued together.', 'Zip up your inner thighs.', 'Leave your tailbone heavy.'],
+    cues: [
+      'Press your legs out long, then bend them in.',
+      'Keep your heels glued together.',
+      'Zip up your inner thighs.',
+      'Leave your tailbone heavy.',
+    ],
     commonMistakes: [
       'Letting the heels separate as the legs straighten.',
       'Pulling the knees in so far that the tailbone lifts.',

@@ -117,7 +117,12 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press the mat away until your arms are straight.',
       'Move your hips and shoulders together.',
     ],
-    cues: ['Bring your hips down with you.', 'Angle your elbows back.', 'Lower your chest between your hands.'],
+    cues: [
+      'Bend your elbows to lower, then press up.',
+      'Bring your hips down with you.',
+      'Angle your elbows back.',
+      'Lower your chest between your hands.',
+    ],
     commonMistakes: ['Leaving the hips up in the air.', 'Reaching for the floor with the chin.'],
     modifications: [
       'Easier: Lower only a few inches, or press against a wall.',
@@ -207,7 +212,12 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Exhale and push up to straight arms.',
       'Keep your legs and belly firm so that nothing sags.',
     ],
-    cues: ['Move your body as one piece.', 'Breathe out as you push.', 'Keep your neck in line.'],
+    cues: [
+      'Lower your chest, then press back up.',
+      'Move your body as one piece.',
+      'Breathe out as you push.',
+      'Keep your neck in line.',
+    ],
     commonMistakes: [
       'Flaring the elbows straight out to the sides.',
       'Lifting the chest first and leaving the hips behind.',

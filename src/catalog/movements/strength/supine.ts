@@ -25,7 +25,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Inhale and bring them back to the start.',
       'Change to your right leg and left arm, and keep your back still as you alternate.',
     ],
-    cues: ['Reach long in both directions.', 'Keep your lower back quiet.', 'The other arm and knee stay still.'],
+    cues: [
+      'Reach one leg and the opposite arm, then switch.',
+      'Reach long in both directions.',
+      'Keep your lower back quiet.',
+      'The other arm and knee stay still.',
+    ],
     commonMistakes: ['Arching the back as the leg lowers.', 'Letting the resting knee drift toward the chest.'],
     modifications: [
       'Easier: Keep the knee bent and tap your heel down, with your arms resting.',
@@ -117,7 +122,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Exhale and press through your left heel to lift your hips in line with your knees and shoulders.',
       'Inhale and lower your hips slowly, keeping your right leg in the air.',
     ],
-    cues: ['Press through the grounded heel.', 'Keep your thighs side by side.', 'Lift both hips evenly.'],
+    cues: [
+      'Lift your hips on one foot, then lower.',
+      'Press through the grounded heel.',
+      'Keep your thighs side by side.',
+      'Lift both hips evenly.',
+    ],
     commonMistakes: ['Dropping the hip of the lifted leg.', 'Arching the back instead of squeezing the glute.'],
     modifications: [
       'Easier: Rest the lifted ankle across your other thigh.',
@@ -149,6 +159,7 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Hold the curve with short, steady breaths, and raise your legs if your back starts to lift.',
     ],
     cues: [
+      'Lift your shoulders and legs, and hold.',
       'Seal your lower back to the mat.',
       'Stretch from fingers to toes.',
       'Hold your shoulder blades off the mat.',

@@ -89,7 +89,12 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
       'Reach your hands to your heels, keep your neck long and breathe steadily.',
       'To finish, return your hands to your back and inhale to rise, head last.',
     ],
-    cues: ['Lift your chest to the ceiling.', 'Press your thighs forward.', 'Let your neck continue the curve.'],
+    cues: [
+      'Arch up and back, then reach for your heels.',
+      'Lift your chest to the ceiling.',
+      'Press your thighs forward.',
+      'Let your neck continue the curve.',
+    ],
     commonMistakes: ['The hips sink back toward the heels.', 'The head drops back without support.'],
     modifications: [
       'Easier: Keep your hands on your lower back and your chin slightly tucked.',

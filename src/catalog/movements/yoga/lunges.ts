@@ -26,6 +26,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
       'Look past your left hand and breathe evenly, with your shoulders above your hips.',
     ],
     cues: [
+      'Reach your arms wide and bend your front knee.',
       'Keep your front knee over your ankle.',
       'Reach through both hands.',
       'Press into the edge of your back foot.',
@@ -60,7 +61,12 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
       'Inhale, reach your arms overhead and bring your palms together.',
       'Breathe steadily, sinking a little on each exhale while your back heel stays down.',
     ],
-    cues: ['Anchor your back heel.', 'Turn your chest to the front.', 'Lift up out of your waist.'],
+    cues: [
+      'Bend your front knee and reach overhead.',
+      'Anchor your back heel.',
+      'Turn your chest to the front.',
+      'Lift up out of your waist.',
+    ],
     commonMistakes: ['The back heel lifts or the back knee twists.', 'The back leg pulls the lower back into an arch.'],
     modifications: [
       'Easier: Take a shorter, wider stance and keep your hands on your hips.',
@@ -92,6 +98,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
       'Turn your chest open and breathe into your top ribs.',
     ],
     cues: [
+      'Forearm on your thigh, top arm over your ear.',
       'Reach from your heel to your fingertips.',
       'Stay light on your forearm.',
       'Turn your chest toward the ceiling.',
@@ -162,7 +169,12 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
       'Inhale and reach your arms overhead, shoulder-width apart.',
       'Keep your back leg long, and sink a little lower on each exhale.',
     ],
-    cues: ['Keep your back heel high.', 'Lift the back of your rear knee.', 'Draw your ribs in and reach up.'],
+    cues: [
+      'Bend your front knee and lift both arms.',
+      'Keep your back heel high.',
+      'Lift the back of your rear knee.',
+      'Draw your ribs in and reach up.',
+    ],
     commonMistakes: ['The feet line up as if on a tightrope.', 'The pelvis tips forward and the lower back pinches.'],
     modifications: [
       'Easier: Bend your back knee and keep your hands on your hips.',

@@ -25,7 +25,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Inhale and lift your chest, with your elbows bent and close to your ribs.',
       'Stay lifted, rising a little on each inhale and softening on each exhale.',
     ],
-    cues: ['Hug your elbows in.', 'Slide your shoulders away from your ears.', 'Keep your hips on the mat.'],
+    cues: [
+      'Inhale and lift your chest, elbows bent.',
+      'Hug your elbows in.',
+      'Slide your shoulders away from your ears.',
+      'Keep your hips on the mat.',
+    ],
     commonMistakes: ['The arms push straight and the shoulders hunch.', 'The chin juts up and shortens the neck.'],
     modifications: [
       'Easier: Lift just a few inches and look down at the mat.',
@@ -86,7 +91,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Press into the tops of your feet to lift your thighs and knees off the mat.',
       'Breathe evenly with your shoulders over your wrists, and lower to rest when you need to.',
     ],
-    cues: ['Lift your thighs off the mat.', 'Press down to lift your chest.', 'Keep your shoulders low.'],
+    cues: [
+      'Straighten your arms and draw your chest up.',
+      'Lift your thighs off the mat.',
+      'Press down to lift your chest.',
+      'Keep your shoulders low.',
+    ],
     commonMistakes: ['The body hangs from the shoulders.', 'The legs go slack and the lower back sags.'],
     modifications: [
       'Easier: Keep your knees on the mat and your elbows slightly bent.',
@@ -116,7 +126,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Reach your fingers toward your feet, palms facing in.',
       'Look slightly ahead and keep breathing, rising a little on each inhale.',
     ],
-    cues: ['Think long, more than high.', 'Reach back through your toes.', 'Look at the mat just ahead of you.'],
+    cues: [
+      'Lift your chest, arms and legs together.',
+      'Think long, more than high.',
+      'Reach back through your toes.',
+      'Look at the mat just ahead of you.',
+    ],
     commonMistakes: ['The knees bend to get the feet higher.', 'The chin lifts and the breath stops.'],
     modifications: [
       'Easier: Keep your feet on the mat and lift only your chest and arms.',
@@ -147,7 +162,12 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
       'Keep your arms straight and your knees hip-width apart.',
       'Breathe steadily, and lower on an exhale when you need a rest.',
     ],
-    cues: ['Press your feet into your hands.', 'Keep your knees hip-width apart.', 'Broaden across your collarbones.'],
+    cues: [
+      'Hold your ankles and press back to lift.',
+      'Press your feet into your hands.',
+      'Keep your knees hip-width apart.',
+      'Broaden across your collarbones.',
+    ],
     commonMistakes: ['The knees splay wide.', 'The arms pull the heels in instead of the legs pressing away.'],
     modifications: [
       'Easier: Keep your thighs on the mat, or hold one ankle at a time.',

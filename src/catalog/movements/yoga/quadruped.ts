@@ -153,7 +153,12 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Hover there for a full breath, in one line from head to heels.',
       'Press back up to plank, and repeat slowly.',
     ],
-    cues: ['Hug your elbows to your ribs.', 'Stop at elbow height.', 'Keep your legs and belly firm.'],
+    cues: [
+      'Bend your elbows straight back and hover.',
+      'Hug your elbows to your ribs.',
+      'Stop at elbow height.',
+      'Keep your legs and belly firm.',
+    ],
     commonMistakes: ['The shoulders dip below the elbows.', 'The hips sag or the elbows flare out.'],
     modifications: [
       'Easier: Lower your knees, and bend your elbows only partway.',

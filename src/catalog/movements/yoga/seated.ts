@@ -84,7 +84,12 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
       'Reach your arms forward beside your legs, palms facing in.',
       'Hold and breathe evenly, lifting your chest on each inhale.',
     ],
-    cues: ['Lift your chest.', 'Hold the shape from your low belly.', 'Keep your shins level.'],
+    cues: [
+      'Lift your feet and reach your arms forward.',
+      'Lift your chest.',
+      'Hold the shape from your low belly.',
+      'Keep your shins level.',
+    ],
     commonMistakes: [
       'The back rounds and the weight rolls onto the tailbone.',
       'The breath is held and the shoulders rise.',

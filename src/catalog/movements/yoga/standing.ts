@@ -55,7 +55,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale, bend your knees and send your hips back, as if to sit on a chair.',
       'Hold, lifting your chest on each inhale and sitting a little lower on each exhale.',
     ],
-    cues: ['Keep your weight in your heels.', 'Sit back and lift your chest.', 'Draw your low belly in.'],
+    cues: [
+      'Raise your arms, bend your knees and sit back.',
+      'Keep your weight in your heels.',
+      'Sit back and lift your chest.',
+      'Draw your low belly in.',
+    ],
     commonMistakes: ['The knees slide forward and the heels get light.', 'The lower back arches as the arms rise.'],
     modifications: [
       'Easier: Bend less, and bring your palms together at your chest.',
@@ -85,7 +90,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Let your head hang. Inhale into your back, and exhale to fold a little deeper.',
       'To finish, bend your knees and come up slowly.',
     ],
-    cues: ['Let your head hang heavy.', 'Keep your knees soft.', 'Lift your hips toward the ceiling.'],
+    cues: [
+      'Fold forward from your hips and hang.',
+      'Let your head hang heavy.',
+      'Keep your knees soft.',
+      'Lift your hips toward the ceiling.',
+    ],
     commonMistakes: [
       'The knees lock and the weight rocks back into the heels.',
       'The head stays lifted, which tightens the neck.',
@@ -119,7 +129,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale, reach out over your left leg and lower your left hand to your shin.',
       'Reach your right arm straight up, turn your chest open and breathe steadily.',
     ],
-    cues: ['Keep both sides of your waist long.', 'Roll your top shoulder back.', 'Rest your lower hand lightly.'],
+    cues: [
+      'Reach out, and lower your front hand to your shin.',
+      'Keep both sides of your waist long.',
+      'Roll your top shoulder back.',
+      'Rest your lower hand lightly.',
+    ],
     commonMistakes: [
       'The chest turns to the floor in order to reach lower.',
       'The front knee locks, or the hand presses on it.',
@@ -153,7 +168,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and fold over your left leg, sliding your hands down to your shin or ankle.',
       'Lengthen your spine on each inhale, and fold a little deeper on each exhale.',
     ],
-    cues: ['Draw your front hip back.', 'Press your back heel down.', 'Lead with your chest.'],
+    cues: [
+      'Fold over your straight front leg.',
+      'Draw your front hip back.',
+      'Press your back heel down.',
+      'Lead with your chest.',
+    ],
     commonMistakes: ['The hips swing open to the side.', 'The back rounds to pull the head toward the knee.'],
     modifications: [
       'Easier: Bend your front knee a little and stop halfway, hands on your hips.',
@@ -184,7 +204,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Exhale and bend your knees over your ankles, lowering your hips straight down.',
       'Hold with a tall spine, and sink a little on each exhale.',
     ],
-    cues: ['Press your knees wide.', 'Stack your shoulders over your hips.', 'Stay broad across your chest.'],
+    cues: [
+      'Bend your knees and lift your elbows wide.',
+      'Press your knees wide.',
+      'Stack your shoulders over your hips.',
+      'Stay broad across your chest.',
+    ],
     commonMistakes: [
       'The knees fall inward, out of line with the toes.',
       'The chest tips forward and the hips stick out.',
@@ -217,7 +242,12 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Join your palms at your chest, with your elbows inside your knees.',
       'Inhale to lift your chest, and exhale to let your hips grow heavy.',
     ],
-    cues: ['Ease your knees open with your elbows.', 'Lift your chest toward your thumbs.', 'Let your hips sink.'],
+    cues: [
+      'Sink into a deep squat and join your palms.',
+      'Ease your knees open with your elbows.',
+      'Lift your chest toward your thumbs.',
+      'Let your hips sink.',
+    ],
     commonMistakes: ['The arches collapse and the knees roll in.', 'The back rounds and the head drops.'],
     modifications: [
       'Easier: Sit on a firm cushion, or put a rolled towel under your heels.',

@@ -24,7 +24,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Keep both shoulders on the mat, and turn your head gently to the left.',
       'Breathe into your belly, and let your knee grow heavier on each exhale.',
     ],
-    cues: ['Keep both shoulders heavy.', 'Let your knee sink by its own weight.', 'Slow your exhale.'],
+    cues: [
+      'Lower your bent knee across your body.',
+      'Keep both shoulders heavy.',
+      'Let your knee sink by its own weight.',
+      'Slow your exhale.',
+    ],
     commonMistakes: [
       'The shoulder lifts so the knee can reach the floor.',
       'The knee is pushed down instead of left to settle.',
@@ -58,7 +63,12 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
       'Keep your head and shoulders on the mat.',
       'Breathe slowly, and ease your knees lower on each exhale.',
     ],
-    cues: ['Keep your head and shoulders down.', 'Show your soles to the ceiling.', 'Let your tailbone be heavy.'],
+    cues: [
+      'Turn your soles up and hold your shins.',
+      'Keep your head and shoulders down.',
+      'Show your soles to the ceiling.',
+      'Let your tailbone be heavy.',
+    ],
     commonMistakes: ['The head and shoulders lift to reach the feet.', 'The hips curl high off the mat.'],
     modifications: [
       'Easier: Hold the backs of your thighs.',
