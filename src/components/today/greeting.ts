@@ -17,7 +17,7 @@ export function getCoachMessage(overview: TodayOverview): { expression: CoachExp
     return { expression: 'celebrating', text: 'You made time for yourself today. Lovely work.' };
   }
   if (session.status === 'planned' && session.startOutcome === 'quota_exhausted') {
-    return { expression: 'resting', text: 'Your free sessions return on Monday. This one is open with Premium.' };
+    return { expression: 'resting', text: 'Your free sessions return on Monday. Today’s session needs Premium.' };
   }
   if (session.status === 'planned') return { expression: 'welcoming', text: session.plan.reason };
   if (session.status === 'rest_day' && isStreakAtRisk && remainingFreeRuns !== 0) {

@@ -2,7 +2,13 @@ import type { Database } from '@/db/Database';
 import { deletePlan, findPlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
 import { findProfile, getProfile } from '@/db/repositories/profileRepository';
 import { hasUnfinishedOrLoggedRun } from '@/db/repositories/runRepository';
-import { areStepsInPool, generateSessionPlan, listSessionStyles, type RecentSession } from '@/engines/plan';
+import {
+  areStepsInPool,
+  generateSessionPlan,
+  listSessionStyles,
+  type RecentSession,
+  createPlanVariant,
+} from '@/engines/plan';
 import { isPreferredDate } from '@/engines/schedule';
 import type { LocalDate } from '@/types/common';
 import type { SessionPlan } from '@/types/plan';
@@ -65,14 +71,19 @@ export async function ensureDailyPlan(
     return null;
   }
 
+  // The variant outlasts a change of entitlement, so that a purchase continues with the length that the user chose.
+  const hasEntitlementChanged = storedPlan?.generationInputs?.premiumActive === !request.premiumActive;
+  const variant = hasEntitlementChanged ? storedPlan.variant : 'standard';
+  const variantDraft = variant === 'standard' ? null : createPlanVariant(draft, variant, request);
+
   const plan: SessionPlan = {
-    ...draft,
+    ...(variantDraft ?? draft),
     id,
     date,
     source: 'daily',
-    variant: 'standard',
+    variant: variantDraft ? variant : 'standard',
     savedForLater: false,
-    standardDraft: null,
+    standardDraft: variantDraft && draft,
     generationInputs: { profileKey: createProfileKey(profile), premiumActive: request.premiumActive },
     suggestionKeys: null,
   };

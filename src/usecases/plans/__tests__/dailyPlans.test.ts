@@ -100,3 +100,15 @@ test('each variant derives from the standard plan, which returns unchanged', asy
   expect(minutes).toEqual([10, 16, 20]);
   expect(await loadTodaysPlan(dependencies)).toEqual(standardPlan);
 });
+
+test('a purchase regenerates today’s plan in the chosen variant', async () => {
+  const dependencies = await createTestDependencies();
+  await selectPlanVariant(dependencies, (await loadTodaysPlan(dependencies)).id, 'quicker');
+  dependencies.setEntitlement({ premiumActive: true });
+  expect(await loadTodaysPlan(dependencies)).toMatchObject({
+    variant: 'quicker',
+    estMinutes: 10,
+    standardDraft: { estMinutes: 20 },
+    generationInputs: { premiumActive: true },
+  });
+});
