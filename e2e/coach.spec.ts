@@ -33,3 +33,9 @@ test('a saved suggestion plays from Today days later', async ({ app }) => {
   await app.playToSummary();
   await expect(app.getText('First session')).toBeVisible();
 });
+
+test('a double tap leaves the coach sheet open', async ({ app }) => {
+  await app.launchOnboarded();
+  await app.getButton(/Ask Fern/).dblclick({ delay: 100 });
+  await expect(app.getButton('Another option')).toBeVisible();
+});

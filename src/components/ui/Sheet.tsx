@@ -1,6 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MOTION_DURATION_MS, RADII, SPACING, useTheme } from '@/theme';
 
+import { acceptTap } from './acceptTap';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { NoticeHost } from './NoticeHost';
@@ -64,10 +73,15 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_OFFSET }],
   }));
 
+  // The second tap of a double tap that opens the sheet lands on the scrim.
+  function handleScrimPress({ nativeEvent }: GestureResponderEvent) {
+    if (acceptTap(nativeEvent)) onClose();
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.container, isTablet && styles.tabletContainer]}>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sheetScrim }, scrimAnimation]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={handleScrimPress} style={styles.fill} />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
