@@ -32,3 +32,8 @@ test('the date agrees with the week strip in a locale with another default calen
   await renderInLocale('fa-IR');
   expect(screen.getByText(/۴ ژانویه/)).toBeOnTheScreen();
 });
+
+test('a direction mark keeps two Arabic-Indic numbers on their own sides of a separator', async () => {
+  await renderInLocale('ar-EG');
+  expect(screen.getByText(/Step ١ of [٠-٩]+ \u200E· ٢٠ min left/)).toBeOnTheScreen();
+});

@@ -2,13 +2,15 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type ColorName, MAX_FONT_SCALES, TEXT_STYLES, type TextVariant, useTheme } from '@/theme';
 
+import { addDirectionMarks } from './addDirectionMarks';
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color = 'text', align, style, children, ...props }: TextProps) {
   const { colors } = useTheme();
   const isHeading = variant === 'title' || variant === 'heading';
   return (
@@ -17,6 +19,8 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
-    />
+    >
+      {addDirectionMarks(children)}
+    </NativeText>
   );
 }
