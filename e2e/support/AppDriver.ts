@@ -4,6 +4,12 @@ import { expect, type Page } from '@playwright/test';
 const DEFAULT_TIME = '2027-01-04T09:00';
 const QUESTION_COUNT = 6;
 
+/** Gives every run of a test the same plans. The plan seed is the app's only request for 4 random bytes. */
+function fixPlanSeed() {
+  const getRandomValues = crypto.getRandomValues.bind(crypto);
+  crypto.getRandomValues = (bytes) => (bytes.byteLength === 4 ? bytes.fill(1) : getRandomValues(bytes));
+}
+
 /** Operates the app by role and accessible name, as a user does. */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -11,6 +17,7 @@ export class AppDriver {
   /** Opens a fresh install. With `premium`, the fake store's account owns the Yearly plan. */
   async launch({ time = DEFAULT_TIME, premium = false } = {}) {
     await this.page.clock.install({ time: `${time}Z` });
+    await this.page.addInitScript(fixPlanSeed);
     if (premium) {
       await this.page.addInitScript(() => {
         localStorage['dev\\fakePurchaseService'] ??= JSON.stringify({ ownedProductId: 'sorrel.premium.yearly' });

@@ -20,7 +20,7 @@ export function ExploreScreen() {
     <Screen scrollable={false} width="wide">
       <View style={styles.fullWidth}>
         <MovementBrowser
-          columnCount={columnCount}
+          maxColumnCount={columnCount}
           onSelect={openMovement}
           title={
             <View style={styles.title}>

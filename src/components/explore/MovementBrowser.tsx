@@ -7,6 +7,7 @@ import { isLocked } from '@/engines/access';
 import { MAX_QUERY_LENGTH, searchMovements } from '@/engines/search';
 import { usePremiumActive } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
 import type { Movement } from '@/types/movement';
 import { loadFavoriteIds } from '@/usecases/library/favorites';
@@ -21,7 +22,7 @@ const INITIAL_ROW_COUNT = 4;
 const RENDERED_VIEWPORT_COUNT = 5;
 
 interface MovementBrowserProps {
-  columnCount: number;
+  maxColumnCount: number;
   /** Must be stable, so that typing does not render every tile again. */
   onSelect(movement: Movement): void;
   /** Scrolls with the list, above the search field. */
@@ -30,7 +31,8 @@ interface MovementBrowserProps {
 }
 
 /** The search field, the filters and the grid of stills. */
-export function MovementBrowser({ columnCount, onSelect, title, addedMovementIds = [] }: MovementBrowserProps) {
+export function MovementBrowser({ maxColumnCount, onSelect, title, addedMovementIds = [] }: MovementBrowserProps) {
+  const columnCount = useWindowLayout().isCramped ? 1 : maxColumnCount;
   const premiumActive = usePremiumActive();
   const favoritesQuery = useQuery(loadFavoriteIds);
   const [queryText, setQueryText] = useState('');

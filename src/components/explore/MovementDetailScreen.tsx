@@ -4,7 +4,7 @@ import { CAUTION_LABELS, FOCUS_LABELS, LEVEL_LABELS, STYLE_LABELS } from '@/cata
 import { MovementGuidance } from '@/components/movements/MovementGuidance';
 import { MovementStill } from '@/components/movements/MovementStill';
 import { MovementVideo } from '@/components/movements/MovementVideo';
-import { Button, Card, Column, IconBadge, Row, Screen, ScreenTitle, Text, TopBar } from '@/components/ui';
+import { Button, Card, Column, IconBadge, Row, Screen, ScreenTitle, Text, TopBar, TwoColumns } from '@/components/ui';
 import { isLocked } from '@/engines/access';
 import { usePremiumActive } from '@/hooks/useAppData';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
@@ -16,19 +16,21 @@ import { FavoriteButton } from './FavoriteButton';
 import { HideMovementSwitch } from './HideMovementSwitch';
 
 export function MovementDetailScreen({ movement }: { movement: Movement }) {
-  const { isWide } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   const locked = isLocked(movement, usePremiumActive());
-  const Layout = isWide ? Row : Column;
 
   return (
-    <Screen width={isWide ? 'wide' : 'text'} header={<TopBar actions={<FavoriteButton movementId={movement.id} />} />}>
-      <Layout gap={isWide ? 'lg' : 'md'} align="stretch">
-        <Column fill={isWide} gap="md">
-          {locked ? (
-            <MovementStill movementId={movement.id} style={styles.still} />
-          ) : (
-            <MovementVideo movementId={movement.id} />
-          )}
+    <Screen
+      width={isLandscape ? 'wide' : 'text'}
+      header={<TopBar actions={<FavoriteButton movementId={movement.id} />} />}
+    >
+      <TwoColumns isSideBySide={isLandscape}>
+        {locked ? (
+          <MovementStill movementId={movement.id} style={styles.still} />
+        ) : (
+          <MovementVideo movementId={movement.id} />
+        )}
+        <>
           <Column>
             <ScreenTitle
               overline={`${STYLE_LABELS[movement.style]} · ${LEVEL_LABELS[movement.level]}`}
@@ -37,18 +39,10 @@ export function MovementDetailScreen({ movement }: { movement: Movement }) {
             />
             {!locked && <MovementIntroduction movement={movement} />}
           </Column>
-        </Column>
-        <Column fill={isWide} gap="md">
-          {locked ? (
-            <UnlockCard />
-          ) : (
-            <>
-              <MovementGuidance movement={movement} />
-              <HideMovementSwitch movementId={movement.id} />
-            </>
-          )}
-        </Column>
-      </Layout>
+          {locked ? <UnlockCard /> : <MovementGuidance movement={movement} />}
+          {!locked && <HideMovementSwitch movementId={movement.id} />}
+        </>
+      </TwoColumns>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getMovement } from '@/catalog';
 import { MovementInstructions } from '@/components/movements/MovementGuidance';
 import { Card, Column, Row, Screen } from '@/components/ui';
+import { getStepGuidance } from '@/engines/player';
 import type { PlayerSheetName } from '@/hooks/player/usePlayerSheet';
 import { useCurrentStep } from '@/hooks/player/usePlayerState';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -25,7 +25,7 @@ const MAX_VIDEO_WIDTH_SHARE = 0.62;
 
 /** The video is above the controls on an upright phone, and beside them in landscape and on a tablet. */
 export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetName): void }) {
-  const { width, height, isTablet, isLandscape } = useWindowLayout();
+  const { width, height, isTablet, isLandscape, isCramped } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const contentWidth = Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTHS.wide) - 2 * SPACING.md;
   const contentHeight = height - insets.top - insets.bottom - HEADER_HEIGHT;
@@ -36,18 +36,22 @@ export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetNam
   }
 
   const header = <PlayerHeader onOpenSafety={() => onOpenSheet('safety')} />;
+  const transportControls = <TransportControls onOpenSwap={() => onOpenSheet('swap')} />;
   const controls = (
     <>
       <StepDisplay />
-      <TransportControls onOpenSwap={() => onOpenSheet('swap')} />
+      {!isCramped && transportControls}
       <NextStepCard onOpenAdjust={() => onOpenSheet('adjust')} />
       <SoundToggles />
     </>
   );
 
+  // Large text would push Pause and Skip out of view.
+  const footer = isCramped && transportControls;
+
   if (!isTablet && !isLandscape) {
     return (
-      <Screen header={header}>
+      <Screen header={header} footer={footer}>
         <Column justify="space-between" style={styles.content}>
           {renderVideo(contentWidth, contentHeight - MAIN_CONTROLS_HEIGHT)}
           {controls}
@@ -58,7 +62,7 @@ export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetNam
 
   const maxVideoWidth = Math.min(contentWidth * MAX_VIDEO_WIDTH_SHARE, contentWidth - SIDE_CONTROLS_WIDTH);
   return (
-    <Screen header={header} width="wide">
+    <Screen header={header} footer={footer} width="wide">
       <Column gap="lg" justify="center" style={styles.content}>
         <Row gap="md" align={isTablet ? 'center' : 'flex-start'}>
           {renderVideo(maxVideoWidth, contentHeight)}
@@ -76,12 +80,12 @@ function InstructionsCard() {
   const { step } = useCurrentStep();
   return (
     <Card style={styles.instructions}>
-      <MovementInstructions movement={getMovement(step.movementId)} />
+      <MovementInstructions movement={getStepGuidance(step)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  instructions: { minHeight: 300 },
+  instructions: { minHeight: 240 },
 });

@@ -1,10 +1,9 @@
-import { getMovement } from '@/catalog';
 import { MovementGuidance } from '@/components/movements/MovementGuidance';
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { SwapSheet } from '@/components/steps/SwapSheet';
 import { Sheet } from '@/components/ui';
 import { swapStep } from '@/engines/plan';
-import { applySwappedSteps } from '@/engines/player';
+import { applySwappedSteps, getStepGuidance } from '@/engines/player';
 import type { PlayerSheetName } from '@/hooks/player/usePlayerSheet';
 import { useCurrentStep, usePlayerState } from '@/hooks/player/usePlayerState';
 import { usePremiumActive, useProfile } from '@/hooks/useAppData';
@@ -12,7 +11,7 @@ import { usePremiumActive, useProfile } from '@/hooks/useAppData';
 import { AdjustSheet } from './AdjustSheet';
 
 export function PlayerSheet({ name, onClose }: { name: PlayerSheetName; onClose(): void }) {
-  const movement = getMovement(useCurrentStep().step.movementId);
+  const movement = getStepGuidance(useCurrentStep().step);
 
   switch (name) {
     case 'safety':

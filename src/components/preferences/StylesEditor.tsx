@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { STYLE_LABELS } from '@/catalog/labels';
 import { Card, Chip, Column, Row, Text } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
 import { type Style, STYLES } from '@/types/movement';
 import { toggleItem } from '@/utils/toggleItem';
@@ -18,6 +19,8 @@ const DESCRIPTIONS: Record<Style, string> = {
 };
 
 export function StylesEditor({ preferences: { likedStyles, avoidedStyles }, onChange }: PreferenceEditorProps) {
+  const { isCramped } = useWindowLayout();
+
   function toggleLiked(style: Style) {
     onChange({
       likedStyles: toggleItem(likedStyles, style),
@@ -36,7 +39,7 @@ export function StylesEditor({ preferences: { likedStyles, avoidedStyles }, onCh
     <Column>
       {STYLES.map((style) => (
         <Card key={style} padding="sm">
-          <Row wrap justify="space-between" gap="xs">
+          <Row wrap={isCramped} justify="space-between" gap="xs">
             <Column gap="none" style={styles.text}>
               <Text variant="bodyStrong">{STYLE_LABELS[style]}</Text>
               <Text variant="small" color="textSecondary">

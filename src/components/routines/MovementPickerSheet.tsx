@@ -40,7 +40,7 @@ export function MovementPickerSheet({ stepFields, errorMessage, onUpdate, onClos
       }
     >
       <MovementBrowser
-        columnCount={isWide ? 3 : 2}
+        maxColumnCount={isWide ? 3 : 2}
         onSelect={addMovement}
         addedMovementIds={stepFields.map((field) => field.movementId)}
       />

@@ -1,5 +1,6 @@
 import { PremiumSection } from '@/components/paywall/PremiumSection';
-import { Screen, ScreenTitle, TopBar } from '@/components/ui';
+import { Screen, ScreenTitle, TopBar, TwoColumns } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AboutSection } from './AboutSection';
 import { DataSection } from './DataSection';
@@ -8,15 +9,22 @@ import { PlanSection } from './PlanSection';
 import { SoundSection } from './SoundSection';
 
 export function SettingsScreen() {
+  const { isWide } = useWindowLayout();
   return (
-    <Screen header={<TopBar />}>
+    <Screen width="wide" header={<TopBar />}>
       <ScreenTitle title="Settings" />
-      <PlanSection />
-      <GeneralSection />
-      <SoundSection />
-      <PremiumSection />
-      <DataSection />
-      <AboutSection />
+      <TwoColumns isSideBySide={isWide}>
+        <>
+          <PlanSection />
+          <GeneralSection />
+        </>
+        <>
+          <SoundSection />
+          <PremiumSection />
+          <DataSection />
+          <AboutSection />
+        </>
+      </TwoColumns>
     </Screen>
   );
 }

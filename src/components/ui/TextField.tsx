@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { BUTTON_HEIGHT, RADII, SPACING, TEXT_STYLES, useTheme } from '@/theme';
@@ -8,7 +8,7 @@ import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Keeps the label for screen readers alone. For a search field, whose icon and placeholder explain it. */
   hideLabel?: boolean;
@@ -19,12 +19,17 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, hideLabel, error, icon, trailing, ...inputProps }: TextFieldProps) {
   const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
       {!hideLabel && <Text variant="smallStrong">{label}</Text>}
       <Row
         gap="none"
-        style={[styles.field, { backgroundColor: colors.card, borderColor: error ? colors.danger : colors.outline }]}
+        style={[
+          styles.field,
+          { backgroundColor: colors.card, borderColor: error ? colors.danger : colors.outline },
+          isFocused && [styles.focusRing, { outlineColor: colors.primary }],
+        ]}
       >
         {icon && (
           <Row style={styles.icon}>
@@ -37,6 +42,8 @@ export function TextField({ label, hideLabel, error, icon, trailing, ...inputPro
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.decorRose}
           style={[styles.input, { color: colors.text }]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
         {trailing}
@@ -48,6 +55,7 @@ export function TextField({ label, hideLabel, error, icon, trailing, ...inputPro
 
 const styles = StyleSheet.create({
   field: { borderWidth: 1, borderRadius: RADII.sm },
+  focusRing: { outlineWidth: 1, outlineStyle: 'solid' },
   icon: { paddingLeft: 14 },
   input: {
     flex: 1,
@@ -55,7 +63,8 @@ const styles = StyleSheet.create({
     minHeight: BUTTON_HEIGHT - 2,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },

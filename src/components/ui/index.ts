@@ -26,3 +26,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
+export { TwoColumns } from './TwoColumns';

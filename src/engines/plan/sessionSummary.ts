@@ -9,6 +9,21 @@ const MIN_ENERGETIC_INTENSITY = 2.75;
 /** In units of movement intensity. */
 const COVER_STYLE_SCORE = 1.5;
 const COVER_FOCUS_SCORE = 0.75;
+const OVERHEAD_STILL_SCORE = -4;
+/** These stills look down on the mat, which teaches well but makes a poor cover. */
+const OVERHEAD_STILL_IDS = [
+  'figure-four-stretch',
+  'floor-angels',
+  'frog-press',
+  'frog-stretch',
+  'knee-fallouts',
+  'knee-sways',
+  'open-book',
+  'quad-stretch',
+  'savasana',
+  'side-kick',
+  'supine-twist',
+];
 const FALLBACK_COVER_MOVEMENT_ID = 'glute-bridge';
 
 /** Returns the step time for each key of the steps' movements, most time first. Unknown movements are ignored. */
@@ -80,7 +95,8 @@ export function getCoverMovementId(steps: readonly Step[]): string {
   const scoreCover = (movement: Movement) =>
     movement.intensity +
     (movement.style === leadingStyle ? COVER_STYLE_SCORE : 0) +
-    (movement.focus[0] === leadingFocus ? COVER_FOCUS_SCORE : 0);
+    (movement.focus[0] === leadingFocus ? COVER_FOCUS_SCORE : 0) +
+    (OVERHEAD_STILL_IDS.includes(movement.id) ? OVERHEAD_STILL_SCORE : 0);
   const [coverMovement] = mainSteps
     .flatMap((step) => findMovement(step.movementId) ?? [])
     .sort((first, second) => scoreCover(second) - scoreCover(first));
