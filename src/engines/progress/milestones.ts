@@ -44,7 +44,9 @@ export function listReachedMilestones(totals: ProgressTotals): MilestoneKind[] {
 export function listMilestoneProgress(totals: ProgressTotals, earnedKinds: MilestoneKind[]): MilestoneProgress[] {
   return MILESTONE_KINDS.map((kind) => {
     const { metric, target } = MILESTONE_TARGETS[kind];
-    const value = earnedKinds.includes(kind) ? target : getMilestoneValue(kind, totals);
+    // A clock that is set back can join two streaks until it moves on, which would show a milestone and take it back.
+    const maxValue = metric === 'streak' ? target - 1 : target;
+    const value = earnedKinds.includes(kind) ? target : Math.min(maxValue, getMilestoneValue(kind, totals));
     return { kind, metric, target, value, earned: value === target };
   });
 }

@@ -38,3 +38,8 @@ test('the next milestone is the one closest to completion', () => {
 test('there is no next milestone once all are earned', () => {
   expect(findNextMilestone(listMilestoneProgress(ZERO_TOTALS, [...MILESTONE_KINDS]))).toBeNull();
 });
+
+test('the streak milestone is shown as earned only once it is stored', () => {
+  const milestones = listMilestoneProgress({ sessionCount: 7, activeMinutes: 70, streak: 7 }, []);
+  expect(milestones).toContainEqual(expect.objectContaining({ kind: 'streak_7', earned: false }));
+});
