@@ -2,7 +2,7 @@ import { type Clock, systemClock } from '@/services/clock/Clock';
 import type { PurchaseService, StoreProduct } from '@/services/purchases/PurchaseService';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 import { type Entitlement, PRODUCT_IDS, type ProductId } from '@/types/entitlement';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 import { z } from 'zod';
 
 import { createPersistedState } from './persistedState';

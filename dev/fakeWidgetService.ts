@@ -2,7 +2,7 @@ import type { WidgetService } from '@/services/widgets/WidgetService';
 import type { Snapshot } from '@/types/snapshot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface FakeWidgetService extends WidgetService {
+interface FakeWidgetService extends WidgetService {
   /** What the widgets hold. */
   store: StoreApi<{ snapshot: Snapshot | null }>;
 }

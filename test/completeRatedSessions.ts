@@ -1,5 +1,5 @@
 import { submitFeedback } from '@/usecases/runs/submitFeedback';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 import { completeSession } from './testDependencies';
 

@@ -24,7 +24,7 @@ import { submitFeedback } from '@/usecases/runs/submitFeedback';
 import { updateSettings } from '@/usecases/settings/updateSettings';
 import { loadToday } from '@/usecases/today/loadToday';
 import { recordWeight } from '@/usecases/weight/recordWeight';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 import { completeProgramDays } from './completeProgramDays';
 import { dumpDeviceState, loadDeviceState } from './deviceState';

@@ -1,14 +1,15 @@
 import { Button, Column, Row, Text } from '@/components/ui';
 import { useDependencies } from '@/hooks/useAppRuntime';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { DAYS_PER_WEEK } from '@/utils/localDate';
+import { MS_PER_DAY, MS_PER_HOUR } from '@/utils/timeUnits';
 import { useState } from 'react';
 
 import type { AdjustableClock } from '../adjustableClock';
 
 const OFFSETS = [
-  { label: '+1 hour', offsetMs: MS_PER_DAY / 24 },
+  { label: '+1 hour', offsetMs: MS_PER_HOUR },
   { label: '+1 day', offsetMs: MS_PER_DAY },
-  { label: '+1 week', offsetMs: 7 * MS_PER_DAY },
+  { label: '+1 week', offsetMs: DAYS_PER_WEEK * MS_PER_DAY },
 ];
 
 export function ClockSection({ clock }: { clock: AdjustableClock }) {

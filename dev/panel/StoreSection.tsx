@@ -2,6 +2,7 @@ import { PLAN_NAMES } from '@/components/paywall/paywallText';
 import { Button, Chip, Column, Row, Text } from '@/components/ui';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { PRODUCT_IDS } from '@/types/entitlement';
+import { MS_PER_SEC } from '@/utils/timeUnits';
 import { useState } from 'react';
 
 import type { FakePurchaseService, PurchaseSwitches } from '../fakePurchaseService';
@@ -63,7 +64,7 @@ export function StoreSection({ purchaseService }: { purchaseService: FakePurchas
           <Chip
             key={latencyMs}
             role="radio"
-            label={`Latency ${latencyMs / 1000} s`}
+            label={`Latency ${latencyMs / MS_PER_SEC} s`}
             selected={switches.latencyMs === latencyMs}
             onPress={() => setSwitches({ latencyMs })}
           />

@@ -1,12 +1,14 @@
 import type { Backup } from '@/engines/backup';
 import { calculateTotalSec, generateSessionPlan, listSessionStyles, sumStepSec } from '@/engines/plan';
 import { calculateKcal, listReachedMilestones, sumActiveMinutes } from '@/engines/progress';
+import { isPreferredDate } from '@/engines/schedule';
 import type { LocalDate } from '@/types/common';
 import type { WorkoutLog } from '@/types/log';
 import type { PlanDraft } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 import type { SessionRun } from '@/types/run';
-import { addDaysToDate, getWeekday, listDatesFrom, toStartOfDay } from '@/utils/localDate';
+import { addDaysToDate, listDatesFrom, toStartOfDay } from '@/utils/localDate';
+import { MS_PER_SEC, SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 /** Sessions cycle through this many generated plans, which keeps a long history quick to build. */
 const PLAN_COUNT = 23;
@@ -26,7 +28,7 @@ export function createSampleBackup({ today, dayCount, preferredDays }: SampleHis
   const startDate = addDaysToDate(today, -dayCount);
   const profile = createProfile(startDate, preferredDays);
   const drafts = createPlanDrafts(profile, startDate);
-  const dates = listDatesFrom(startDate, dayCount).filter((date) => preferredDays.includes(getWeekday(date)));
+  const dates = listDatesFrom(startDate, dayCount).filter((date) => isPreferredDate(preferredDays, date));
   const runs = dates.map((date, index) => createRun(index, date, drafts[index % drafts.length]));
   const logs = runs.map(createLog);
   const totals = { sessionCount: logs.length, activeMinutes: sumActiveMinutes(logs), streak: dates.length };
@@ -106,7 +108,7 @@ function createRun(index: number, date: LocalDate, { title, steps }: PlanDraft):
     startedAt,
     startDate: date,
     lastOpenedDate: date,
-    updatedAt: startedAt + calculateTotalSec(steps) * 1000,
+    updatedAt: startedAt + calculateTotalSec(steps) * MS_PER_SEC,
   };
 }
 
@@ -116,7 +118,7 @@ function createLog(run: SessionRun, index: number): WorkoutLog {
     runId: run.id,
     date: run.lastOpenedDate,
     completedAt: run.updatedAt,
-    activeMinutes: sumStepSec(run.steps) / 60,
+    activeMinutes: sumStepSec(run.steps) / SEC_PER_MINUTE,
     kcalEstimate: calculateKcal(run.steps, null),
     styles: listSessionStyles(run.steps),
     guided: true,

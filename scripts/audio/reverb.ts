@@ -1,7 +1,7 @@
 /** Feedback delay network with a Householder matrix and a low-pass filter in each line. */
 import { SAMPLE_RATE, type StereoSignal } from './signal';
 
-export interface ReverbOptions {
+interface ReverbOptions {
   /** Time in which the tail falls by 60 dB. */
   decaySec: number;
   wetGain: number;

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 // Prebuild and its plugins write to these, so they are copied.
 const COPIED_PATHS = ['app.json', 'package.json', 'index.tsx', 'modules', 'plugins', 'targets'];

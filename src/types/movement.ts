@@ -5,6 +5,11 @@ export type Style = (typeof STYLES)[number];
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
+/** `content` is a movement or a program. */
+export function isAboveLevel(content: { level: Level }, level: Level): boolean {
+  return LEVELS.indexOf(content.level) > LEVELS.indexOf(level);
+}
+
 export const GOALS = ['flexibility', 'core_strength', 'posture', 'stress_relief', 'balance'] as const;
 export type Goal = (typeof GOALS)[number];
 

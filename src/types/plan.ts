@@ -17,7 +17,6 @@ export type Step = z.infer<typeof stepSchema>;
 export type Side = Step['side'];
 
 export const planSourceSchema = z.enum(['daily', 'coach', 'program', 'routine']);
-export type PlanSource = z.infer<typeof planSourceSchema>;
 
 export const planVariantSchema = z.enum(['standard', 'lighter', 'quicker']);
 export type PlanVariant = z.infer<typeof planVariantSchema>;

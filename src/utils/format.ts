@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import type { LocalDate } from '@/types/common';
 
 import { addDaysToDate } from './localDate';
+import { SEC_PER_MINUTE } from './timeUnits';
 
 const DATE_FORMATS = {
   weekday: { weekday: 'long' },
@@ -69,7 +70,7 @@ export function formatTwoDigits(value: number): string {
 
 /** Returns `totalSec`, an integer, as "m:ss". */
 export function formatDuration(totalSec: number): string {
-  return `${formatNumber(Math.floor(totalSec / 60))}:${formatTwoDigits(totalSec % 60)}`;
+  return `${formatNumber(Math.floor(totalSec / SEC_PER_MINUTE))}:${formatTwoDigits(totalSec % SEC_PER_MINUTE)}`;
 }
 
 function getFormatter<Formatter>(

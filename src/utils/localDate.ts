@@ -3,11 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate } from '@/types/common';
 
-export const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY } from './timeUnits';
+
 export const DAYS_PER_WEEK = 7;
 /** Weekday numbers in the order of an ISO week. */
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 
+/** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
 /** Returns the date of `timestamp` in the device's time zone. */
@@ -47,10 +49,14 @@ export function getWeekday(date: LocalDate): number {
   return getEpochDayWeekday(toEpochDay(date));
 }
 
+export function getEpochDayWeekStart(epochDay: number): number {
+  const daysSinceMonday = (getEpochDayWeekday(epochDay) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return epochDay - daysSinceMonday;
+}
+
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  const daysSinceMonday = (getWeekday(date) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  return addDaysToDate(date, -daysSinceMonday);
+  return fromEpochDay(getEpochDayWeekStart(toEpochDay(date)));
 }
 
 export function listDatesFrom(startDate: LocalDate, dayCount: number): LocalDate[] {

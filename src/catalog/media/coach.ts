@@ -1,5 +1,5 @@
 export type CoachExpression = 'welcoming' | 'suggesting' | 'celebrating' | 'resting';
-export type CoachCrop = 'bust' | 'head';
+type CoachCrop = 'bust' | 'head';
 
 const PORTRAITS: Record<CoachExpression, Record<CoachCrop, number>> = {
   welcoming: {

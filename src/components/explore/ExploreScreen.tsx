@@ -4,6 +4,7 @@ import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { Screen, ScreenTitle } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { MovementBrowser } from './MovementBrowser';
 import { openMovement } from './openMovement';
@@ -14,7 +15,7 @@ const TARGET_COLUMN_WIDTH = 200;
 
 export function ExploreScreen() {
   const { width } = useWindowLayout();
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_COLUMN_WIDTH)));
+  const columnCount = clamp(Math.floor(width / TARGET_COLUMN_WIDTH), MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
 
   return (
     <Screen scrollable={false} width="wide">

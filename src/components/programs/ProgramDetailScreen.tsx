@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { Button, ConfirmSheet, QueryScreen, Screen, TopBar } from '@/components/ui';
-import { isAboveLevel } from '@/engines/programs';
 import { useProfile } from '@/hooks/useAppData';
 import { useEnrollmentAction } from '@/hooks/useEnrollmentAction';
 import { useProgramDetail } from '@/hooks/useProgramDetail';
 import { useStartRun } from '@/hooks/useStartRun';
+import { isAboveLevel } from '@/types/movement';
 import type { ProgramDay } from '@/types/program';
 import type { ProgramDetail } from '@/usecases/programs/loadProgramDetail';
 import { continueProgram, pauseProgram, restartProgram } from '@/usecases/programs/updateEnrollment';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { HeroCard } from '@/components/movements/HeroCard';
 import { Button, Icon, Row, Text } from '@/components/ui';
+import { sumActiveMinutes } from '@/engines/progress';
 import type { TodayOverview } from '@/usecases/today/loadToday';
 import { formatMinutes } from '@/utils/format';
 
@@ -9,7 +10,7 @@ import { describeNextSession } from './describeNextSession';
 
 export function DoneCard({ overview, onAskCoach }: { overview: TodayOverview; onAskCoach(): void }) {
   const { session, todaysLogs, nextSessionDate, today } = overview;
-  const activeMinutes = todaysLogs.reduce((total, log) => total + log.activeMinutes, 0);
+  const activeMinutes = sumActiveMinutes(todaysLogs);
 
   return (
     <HeroCard

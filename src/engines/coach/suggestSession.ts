@@ -1,5 +1,6 @@
 import type { CoachFilters } from '@/types/coach';
 import type { PlanDraft } from '@/types/plan';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { generateEmphasizedPlan, type PlanEmphasis, sumStepSec } from '../plan';
 import { listSituationIdeas } from './situationIdeas';
@@ -81,7 +82,7 @@ export function suggestSession(context: CoachContext, options: SuggestionOptions
       intensity: filters.intensity ?? idea.emphasis.intensity,
     };
     const plan = generateEmphasizedPlan(request, emphasis, `${idea.key}:${variation}`);
-    if (plan && sumStepSec(plan.steps) >= (idea.minActiveMinutes ?? 0) * 60) {
+    if (plan && sumStepSec(plan.steps) >= (idea.minActiveMinutes ?? 0) * SEC_PER_MINUTE) {
       return { ideaKey: idea.key, draft: { ...plan, reason: idea.reason } };
     }
   }

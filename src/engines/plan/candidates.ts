@@ -1,6 +1,7 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import type { Movement, Phase, Position } from '@/types/movement';
 import { sumBy } from '@/utils/sumBy';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { roundStepSec } from './durations';
 import { isClosingMovement, isDeepStretch } from './repertoire';
@@ -46,7 +47,7 @@ export interface Candidate extends SequenceEntry {
 
 /** Returns the factor on the usual length of a step that is not demanding. */
 function getLengthFactor({ targetSec, pool }: SessionSpec): number {
-  const extraMinutes = Math.max(0, targetSec - BASE_TARGET_SEC) / 60;
+  const extraMinutes = Math.max(0, targetSec - BASE_TARGET_SEC) / SEC_PER_MINUTE;
   const poolSec = sumBy(pool.main, (movement) => movement.defaultSec * countSides(movement));
   return Math.max(1 + extraMinutes * STEP_GROWTH_PER_MINUTE, Math.min(targetSec / poolSec, MAX_SMALL_POOL_FACTOR));
 }

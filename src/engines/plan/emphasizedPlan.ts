@@ -1,6 +1,8 @@
 import type { FocusArea, Goal, Movement, Style } from '@/types/movement';
 import type { PlanDraft, SessionIntensity, Step } from '@/types/plan';
+import { clamp } from '@/utils/clamp';
 import { createRandom } from '@/utils/seededRandom';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { composeSession } from './composition';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
@@ -51,9 +53,9 @@ function applyEmphasis(baseSpec: SessionSpec, emphasis: PlanEmphasis): SessionSp
     range ? Math.max(0, range.min - intensity, intensity - range.max) : 0;
   return {
     ...baseSpec,
-    targetSec: emphasis.minutes * 60,
+    targetSec: emphasis.minutes * SEC_PER_MINUTE,
     targetIntensity: range
-      ? Math.max(range.minTarget, Math.min(range.maxTarget, baseSpec.targetIntensity))
+      ? clamp(baseSpec.targetIntensity, range.minTarget, range.maxTarget)
       : baseSpec.targetIntensity,
     isPriority: subjects[0] ?? (range ? (movement) => getRangeDistance(movement) === 0 : baseSpec.isPriority),
     scoreMovement: (movement, phase) => {

@@ -1,5 +1,6 @@
 import type { Feedback } from '@/types/log';
 import { type Level, LEVELS } from '@/types/movement';
+import { clamp } from '@/utils/clamp';
 
 /** In units of movement intensity. "Too hard" weighs more, because overload costs more than an easy day. */
 const INTENSITY_SHIFTS: Record<Feedback, number> = { too_easy: 0.35, just_right: 0, too_hard: -0.5 };
@@ -10,8 +11,7 @@ export const LEVEL_OFFER_ANSWER_COUNT = 3;
 /** Returns the shift of the target intensity. "Just right" keeps the shift that earlier answers reached. */
 export function calculateIntensityOffset(recentFeedback: readonly Feedback[] = []): number {
   return recentFeedback.reduceRight(
-    (offset, feedback) =>
-      Math.max(-MAX_INTENSITY_OFFSET, Math.min(MAX_INTENSITY_OFFSET, offset + INTENSITY_SHIFTS[feedback])),
+    (offset, feedback) => clamp(offset + INTENSITY_SHIFTS[feedback], -MAX_INTENSITY_OFFSET, MAX_INTENSITY_OFFSET),
     0,
   );
 }

@@ -14,5 +14,5 @@ export {
 export { replaceExcludedSteps, type StepChange } from './swap/replaceExcludedSteps';
 export { listSwapCandidates, swapStep } from './swap/swapStep';
 export { calculateTotalSec, estimateMinutes, getTransitionSec, sumStepSec } from './timing';
-export type { PlanConstraints, PlanProfile, PlanRequest, RecentSession } from './types';
+export type { PlanProfile, PlanRequest, RecentSession } from './types';
 export { createPlanVariant } from './variants';

@@ -1,7 +1,8 @@
 import { MOVEMENTS } from '@/catalog/movements';
-import { LEVELS, type Movement, type Phase } from '@/types/movement';
+import { isAboveLevel, type Movement, type Phase } from '@/types/movement';
 import type { Step } from '@/types/plan';
 
+import { isLocked } from '../access';
 import { loadsWrists } from './stepRules';
 import type { PlanConstraints, PlanProfile } from './types';
 
@@ -12,7 +13,7 @@ export type NarrowingSetting = (typeof NARROWING_SETTINGS)[number];
 export type MovementPool = Record<Phase, Movement[]>;
 
 const EXCLUSION_RULES: Record<NarrowingSetting, (movement: Movement, profile: PlanProfile) => boolean> = {
-  level: (movement, { level }) => LEVELS.indexOf(movement.level) > LEVELS.indexOf(level),
+  level: (movement, { level }) => isAboveLevel(movement, level),
   avoidedStyles: (movement, { avoidedStyles }) => avoidedStyles.includes(movement.style),
   cautionAreas: (movement, { cautionAreas }) => cautionAreas.some((area) => movement.loadedAreas.includes(area)),
   hiddenMovementIds: (movement, { hiddenMovementIds }) => hiddenMovementIds.includes(movement.id),
@@ -24,7 +25,7 @@ function listAllowedMovements(
 ): Movement[] {
   return settings.reduce(
     (movements, setting) => movements.filter((movement) => !EXCLUSION_RULES[setting](movement, profile)),
-    MOVEMENTS.filter((movement) => premiumActive || movement.tier === 'starter'),
+    MOVEMENTS.filter((movement) => !isLocked(movement, premiumActive)),
   );
 }
 

@@ -14,7 +14,7 @@ export const CLOSING_MOVEMENT_IDS = [
 ];
 
 /** Movements of one list keep its order within a block: the classical order, or each preparing for the next. */
-export const PROGRESSIONS: readonly (readonly string[])[] = [
+const PROGRESSIONS: readonly (readonly string[])[] = [
   [
     'pelvic-tilt',
     'chest-lift',

@@ -1,6 +1,7 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { type Movement, type Position, POSITIONS } from '@/types/movement';
 import { findMaxBy } from '@/utils/findMaxBy';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import type { Candidate } from './candidates';
 import { MAX_WRIST_RUN_SEC, STRENUOUS_INTENSITY, sumWristRunSec } from './stepRules';
@@ -60,7 +61,7 @@ interface SelectionInput {
 
 function scoreBlock(block: BlockState, openBlocks: BlockState[], input: SelectionInput): number {
   if (block.sec > 0) {
-    return (block.sec < SHORT_BLOCK_SEC ? SHORT_BLOCK_SCORE : 0) - (block.sec / 60) * BLOCK_LENGTH_PENALTY;
+    return (block.sec < SHORT_BLOCK_SEC ? SHORT_BLOCK_SCORE : 0) - (block.sec / SEC_PER_MINUTE) * BLOCK_LENGTH_PENALTY;
   }
   const isMain = input.candidates[0].phase === 'main';
   if (!isMain && openBlocks.some(({ position }) => isFloorStandingChange(position, block.position))) {

@@ -1,5 +1,6 @@
 import { type FocusArea, type Goal, GOALS, type Level, type Movement, type Phase, STYLES } from '@/types/movement';
 import { createRandom, pickItem, pickWeighted, type Random } from '@/utils/seededRandom';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { calculateIntensityOffset } from './feedback';
 import { listMissingStyles, listPrecedingSessions } from './history';
@@ -77,7 +78,7 @@ export function createSessionSpec(
 
   return {
     pool: createPool(request),
-    targetSec: profile.minutesPerDay * 60,
+    targetSec: profile.minutesPerDay * SEC_PER_MINUTE,
     targetIntensity:
       LEVEL_INTENSITIES[profile.level] +
       calculateIntensityOffset(request.recentFeedback) +

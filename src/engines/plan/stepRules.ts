@@ -29,6 +29,6 @@ export function sumWristRunSec(entries: readonly SequenceEntry[], startIndex: nu
 }
 
 /** Returns the step time of `entry` over all of its sides. */
-export function getEntrySec({ movement, sec }: SequenceEntry): number {
+function getEntrySec({ movement, sec }: SequenceEntry): number {
   return sec * countSides(movement);
 }

@@ -2,9 +2,10 @@ import { findMovement } from '@/catalog/movements';
 import type { Position } from '@/types/movement';
 import type { Step } from '@/types/plan';
 import { sumBy } from '@/utils/sumBy';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 export const SAME_POSITION_TRANSITION_SEC = 5;
-export const POSITION_CHANGE_TRANSITION_SEC = 10;
+const POSITION_CHANGE_TRANSITION_SEC = 10;
 const FLOOR_STANDING_TRANSITION_SEC = 15;
 
 export function isFloorStandingChange(previousPosition: Position, position: Position): boolean {
@@ -32,5 +33,5 @@ export function calculateTotalSec(steps: readonly Step[]): number {
 }
 
 export function estimateMinutes(steps: readonly Step[]): number {
-  return Math.max(1, Math.round(calculateTotalSec(steps) / 60));
+  return Math.max(1, Math.round(calculateTotalSec(steps) / SEC_PER_MINUTE));
 }

@@ -1,6 +1,7 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
 import type { PlanDraft, Step } from '@/types/plan';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { calculateEntriesSec, composeMainPhase, composeSession, findBestAttempt } from './composition';
 import { adjustDurations } from './durations';
@@ -40,7 +41,7 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   const standardIntensity = getMainIntensity(plan.steps);
   const spec: SessionSpec = {
     ...baseSpec,
-    targetSec: Math.round(plan.estMinutes * 60 * LIGHTER_TIME_SHARE),
+    targetSec: Math.round(plan.estMinutes * SEC_PER_MINUTE * LIGHTER_TIME_SHARE),
     targetIntensity: Math.min(baseSpec.targetIntensity, standardIntensity - LIGHTER_INTENSITY_DROP),
     isPriority: (movement) => baseSpec.isPriority(movement) && movement.intensity <= Math.round(standardIntensity),
     scoreMovement: (movement, phase) =>
@@ -57,7 +58,7 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   const titles = listFittingTitles(steps, request.profile.goals);
   return {
     steps,
-    estMinutes: Math.round(spec.targetSec / 60),
+    estMinutes: Math.round(spec.targetSec / SEC_PER_MINUTE),
     title: titles.includes(plan.title) ? plan.title : pickFreshTitle(titles, request, spec.random),
     reason:
       getMainIntensity(steps) < standardIntensity
@@ -84,7 +85,7 @@ function createQuickerPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   const coverMovementId = getCoverMovementId(plan.steps);
   const spec: SessionSpec = {
     ...createSessionSpec(request),
-    targetSec: Math.round(plan.estMinutes * 60 * QUICKER_TIME_SHARE),
+    targetSec: Math.round(plan.estMinutes * SEC_PER_MINUTE * QUICKER_TIME_SHARE),
     scoreMovement: (movement, phase) =>
       (containsMovement(plan, movement, phase) ? QUICKER_RETENTION_SCORE : 0) +
       (movement.focus[0] === leadingFocus ? QUICKER_FOCUS_SCORE : 0) +
@@ -102,7 +103,7 @@ function createQuickerPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
   if (!steps) return null;
   return {
     steps,
-    estMinutes: Math.round(spec.targetSec / 60),
+    estMinutes: Math.round(spec.targetSec / SEC_PER_MINUTE),
     title: plan.title,
     reason: 'Half the time, and you still warm up and cool down.',
   };

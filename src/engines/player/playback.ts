@@ -1,8 +1,7 @@
 import type { RunProgress, RunStep } from '@/types/run';
+import { MS_PER_SEC } from '@/utils/timeUnits';
 
 import { estimateMinutes, getTransitionSec } from '../plan';
-
-export const MS_PER_SEC = 1000;
 
 /** The state of the timer. Every function takes the reading of a monotonic clock, so late ticks cause no drift. */
 export interface Playback {

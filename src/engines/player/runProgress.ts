@@ -1,5 +1,7 @@
 import type { Step } from '@/types/plan';
 import type { RunProgress, RunStep } from '@/types/run';
+import { sumBy } from '@/utils/sumBy';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 export function createRunProgress(steps: Step[]): RunProgress {
   return { steps: steps.map(toUnplayedStep), stepIndex: 0, elapsedInStepSec: 0 };
@@ -9,8 +11,13 @@ export function listPlayedSteps(steps: RunStep[]): RunStep[] {
   return steps.filter((step) => step.playedSec > 0);
 }
 
+/** Returns the played steps, each with the time that was played as its `sec`. */
+export function listStepsAsPlayed(steps: RunStep[]): Step[] {
+  return listPlayedSteps(steps).map(({ playedSec, ...step }) => ({ ...step, sec: playedSec }));
+}
+
 export function calculateActiveMinutes(steps: RunStep[]): number {
-  return steps.reduce((totalSec, step) => totalSec + step.playedSec, 0) / 60;
+  return sumBy(steps, (step) => step.playedSec) / SEC_PER_MINUTE;
 }
 
 /** Takes the current and later steps from `newSteps`. The current step starts again if its movement or side changed. */

@@ -1,19 +1,17 @@
 import { MAX_STEP_SEC, MIN_STEP_SEC, type Step } from '@/types/plan';
+import { clamp } from '@/utils/clamp';
 import { moveItem } from '@/utils/moveItem';
+import { MS_PER_SEC } from '@/utils/timeUnits';
 
-import { isFinished, MS_PER_SEC, type Playback, toRunProgress } from './playback';
+import { isFinished, type Playback, toRunProgress } from './playback';
 import { getTransitionSec } from '../plan';
 import { replaceRemainingSteps } from './runProgress';
-
-export function clampStepSec(sec: number): number {
-  return Math.min(MAX_STEP_SEC, Math.max(MIN_STEP_SEC, sec));
-}
 
 /** Changes the length of the current step. If more than that has been played, the step ends at the next advance. */
 export function adjustStepLength(playback: Playback, deltaSec: number): Playback {
   const steps = playback.steps.map((step, index) => {
     if (index !== playback.stepIndex) return step;
-    return { ...step, sec: clampStepSec(step.sec + deltaSec) };
+    return { ...step, sec: clamp(step.sec + deltaSec, MIN_STEP_SEC, MAX_STEP_SEC) };
   });
   return { ...playback, steps };
 }

@@ -5,4 +5,4 @@ export {
   type ProgramDayState,
   type ProgramStatus,
 } from './programStatus';
-export { isAboveLevel, recommendProgram } from './recommendation';
+export { recommendProgram } from './recommendation';

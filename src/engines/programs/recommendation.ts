@@ -1,6 +1,5 @@
-import { type Level, LEVELS } from '@/types/movement';
+import { isAboveLevel } from '@/types/movement';
 import type { Profile } from '@/types/profile';
-import type { Program } from '@/types/program';
 import { findMaxBy } from '@/utils/findMaxBy';
 
 import type { ProgramStatus } from './programStatus';
@@ -11,10 +10,6 @@ const ABOVE_LEVEL_PENALTY = 20;
 const FIRST_PROGRAM_SCORE = 10;
 const SHARED_GOAL_SCORE = 2;
 const OWN_LEVEL_SCORE = 1.5;
-
-export function isAboveLevel(program: Program, level: Level): boolean {
-  return LEVELS.indexOf(program.level) > LEVELS.indexOf(level);
-}
 
 /** Returns the unstarted program that best suits the profile, or null when every program has been started. */
 export function recommendProgram(

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/types/common';
-import { addDaysToDate, DAYS_PER_WEEK, fromEpochDay, getWeekStart, listDatesFrom, MS_PER_DAY } from '@/utils/localDate';
+import { addDaysToDate, DAYS_PER_WEEK, fromEpochDay, getWeekStart, listDatesFrom } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;

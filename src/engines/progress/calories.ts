@@ -1,4 +1,6 @@
 import { findMovement } from '@/catalog/movements';
+import { sumBy } from '@/utils/sumBy';
+import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 const DEFAULT_WEIGHT_KG = 65;
 /** 1 MET is 3.5 ml of oxygen for each kg and minute, and 200 ml of oxygen yield about 1 kcal. */
@@ -10,9 +12,11 @@ export function calculateKcal(
   playedSteps: readonly { movementId: string; playedSec: number }[],
   weightKg: number | null,
 ): number {
-  const metSeconds = playedSteps.reduce(
-    (sum, { movementId, playedSec }) => sum + (findMovement(movementId)?.metPerMin ?? 0) * playedSec,
-    0,
+  const metSeconds = sumBy(
+    playedSteps,
+    ({ movementId, playedSec }) => (findMovement(movementId)?.metPerMin ?? 0) * playedSec,
   );
-  return Math.round(((metSeconds / 60) * OXYGEN_ML_PER_MET * (weightKg ?? DEFAULT_WEIGHT_KG)) / OXYGEN_ML_PER_KCAL);
+  return Math.round(
+    ((metSeconds / SEC_PER_MINUTE) * OXYGEN_ML_PER_MET * (weightKg ?? DEFAULT_WEIGHT_KG)) / OXYGEN_ML_PER_KCAL,
+  );
 }

@@ -22,7 +22,7 @@ export type Insight =
   | { kind: 'style_added'; style: Style }
   | { kind: 'leading_focus'; focusAreas: FocusArea[] };
 
-export interface InsightInput {
+interface InsightInput {
   week: WeekSummary;
   previousWeek: WeekSummary;
   /** Null when there is no log. */

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/types/common';
 import type { Schedule } from '@/types/profile';
-import { DAYS_PER_WEEK, getEpochDayWeekday, toEpochDay } from '@/utils/localDate';
+import { getEpochDayWeekday, getEpochDayWeekStart, toEpochDay } from '@/utils/localDate';
 
 export interface StreakInput {
   /** In any order. A date may repeat. */
@@ -54,7 +54,7 @@ function* iterateMissedWindows(input: StreakInput, logDays: Set<number>): Genera
 
   for (const { firstDay, lastDay } of iterateEndedWindows(input.schedules, toEpochDay(input.today))) {
     if (hasDayInRange(logDays, firstDay, lastDay)) continue;
-    if (hasDayInRange(quotaExhaustedDays, getMondayOnOrBefore(firstDay), firstDay)) continue;
+    if (hasDayInRange(quotaExhaustedDays, getEpochDayWeekStart(firstDay), firstDay)) continue;
     yield { firstDay, lastDay };
   }
 }
@@ -83,8 +83,4 @@ function hasDayInRange(days: Set<number>, firstDay: number, lastDay: number): bo
     if (days.has(day)) return true;
   }
   return false;
-}
-
-function getMondayOnOrBefore(epochDay: number): number {
-  return epochDay - ((getEpochDayWeekday(epochDay) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK);
 }

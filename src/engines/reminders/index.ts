@@ -1,2 +1,2 @@
 export { listReminderTimestamps } from './listReminderTimestamps';
-export { MAX_PENDING_COUNT, type PlannedReminder, planReminders } from './planReminders';
+export { MAX_PENDING_COUNT, planReminders } from './planReminders';

@@ -2,8 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate } from '@/types/common';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekday, toLocalDate, toStartOfDay } from '@/utils/localDate';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '@/utils/timeUnits';
 
 interface ReminderTimestampsInput {
   /** Wall-clock time as `HH:mm`. */

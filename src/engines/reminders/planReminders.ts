@@ -19,7 +19,7 @@ interface ReminderPlanInput {
   now: number;
 }
 
-export interface PlannedReminder {
+interface PlannedReminder {
   reminder: Reminder;
   timestamps: number[];
 }

@@ -18,7 +18,7 @@ export interface StepField {
   secText: string;
 }
 
-export interface RoutineForm {
+interface RoutineForm {
   name: string;
   stepFields: StepField[];
 }

@@ -1,1 +1,1 @@
-export { MAX_QUERY_LENGTH, type MovementFilter, searchMovements } from './searchMovements';
+export { MAX_QUERY_LENGTH, searchMovements } from './searchMovements';

@@ -10,7 +10,7 @@ export const MAX_QUERY_LENGTH = 60;
 /** A lower rank is listed first. */
 const RANKS = { exactName: 0, exactAlias: 1, name: 2, alias: 3, keyword: 4, none: Infinity };
 
-export interface MovementFilter {
+interface MovementFilter {
   query: string;
   /** An empty list admits every style. Likewise for `focusAreas`. */
   styles?: Style[];

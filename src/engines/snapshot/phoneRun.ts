@@ -1,5 +1,6 @@
-import { isPaused, MS_PER_SEC, type Playback } from '@/engines/player';
+import { isPaused, type Playback } from '@/engines/player';
 import type { PhoneRun } from '@/types/watch';
+import { MS_PER_SEC } from '@/utils/timeUnits';
 
 import { toSnapshotSteps } from './createSnapshot';
 

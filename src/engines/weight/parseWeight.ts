@@ -12,7 +12,7 @@ const UNIT_PATTERNS: Record<WeightUnit, RegExp> = {
 /** Captures the integer digits, the fraction digits and the unit of normalized text. */
 const WEIGHT_PATTERN = /^(\d+)(?: ?\. ?(\d*))? ?([^\d.]*)\.?$/;
 
-export type WeightParseResult = { ok: true; valueKg: number } | { ok: false; reason: string };
+type WeightParseResult = { ok: true; valueKg: number } | { ok: false; reason: string };
 
 /** A unit in `text` overrides `unit`. `reason` is shown to the user, with its numbers formatted for `languageTag`. */
 export function parseWeightKg(text: string, unit: WeightUnit, languageTag = 'en-US'): WeightParseResult {

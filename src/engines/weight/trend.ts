@@ -2,6 +2,7 @@ import type { LocalDate } from '@/types/common';
 import type { WeightUnit } from '@/types/settings';
 import type { WeightEntry } from '@/types/weight';
 import { toEpochDay } from '@/utils/localDate';
+import { sumBy } from '@/utils/sumBy';
 
 import { roundToTenth, toDisplayWeight } from './units';
 
@@ -68,13 +69,9 @@ function downsamplePoints(points: TrendPoint[]): TrendPoint[] {
   return buckets
     .filter((bucket) => bucket.length > 0)
     .map((bucket) => ({
-      timeFraction: calculateMean(bucket.map(({ timeFraction }) => timeFraction)),
-      value: calculateMean(bucket.map(({ value }) => value)),
+      timeFraction: sumBy(bucket, ({ timeFraction }) => timeFraction) / bucket.length,
+      value: sumBy(bucket, ({ value }) => value) / bucket.length,
     }));
-}
-
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 function listAxisValues(values: number[]): number[] {

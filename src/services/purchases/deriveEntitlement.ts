@@ -1,5 +1,5 @@
 import { type Entitlement, PRODUCT_IDS } from '@/types/entitlement';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 import type { PurchaseRecord } from './NativeBillingModule';
 

@@ -4,7 +4,7 @@ import { getProfile } from '@/db/repositories/profileRepository';
 import { listRunsLoggedFrom } from '@/db/repositories/runRepository';
 import type { CoachSession } from '@/engines/coach';
 import type { PlanRequest, RecentSession } from '@/engines/plan';
-import { listPlayedSteps } from '@/engines/player';
+import { listStepsAsPlayed } from '@/engines/player';
 import type { LocalDate } from '@/types/common';
 import { addDaysToDate } from '@/utils/localDate';
 
@@ -41,8 +41,7 @@ async function listSessionsFrom(database: Database, startDate: LocalDate): Promi
   const runs = await listRunsLoggedFrom(database, startDate);
   return logs.reverse().map(({ date, styles, feedback, runId }) => {
     const run = runs.find(({ id }) => id === runId);
-    const playedSteps = listPlayedSteps(run?.steps ?? []);
-    const steps = playedSteps.map(({ playedSec, ...step }) => ({ ...step, sec: playedSec }));
+    const steps = listStepsAsPlayed(run?.steps ?? []);
     return { date, styles, feedback, steps, title: run?.title, movementIds: steps.map((step) => step.movementId) };
   });
 }

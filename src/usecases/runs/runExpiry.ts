@@ -1,7 +1,7 @@
 import type { Database } from '@/db/Database';
 import { abandonRunsStartedBefore, listUnfinishedRuns } from '@/db/repositories/runRepository';
 import type { SessionRun } from '@/types/run';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 const MAX_RUN_AGE_MS = 7 * MS_PER_DAY;
 

@@ -2,6 +2,7 @@ import { findMovement } from '@/catalog/movements';
 import { expandEntries } from '@/catalog/sequenceEntries';
 import type { Movement } from '@/types/movement';
 import type { Step } from '@/types/plan';
+import { clamp } from '@/utils/clamp';
 
 import {
   countSides,
@@ -71,7 +72,7 @@ export function createReplacement(steps: readonly Step[], indexes: number[], mov
   if (lowestSec > highestSec) return null;
 
   const preferredSec = countSides(movement) === indexes.length ? steps[indexes[0]].sec : movement.defaultSec;
-  const sec = Math.max(lowestSec, Math.min(highestSec, preferredSec));
+  const sec = clamp(preferredSec, lowestSec, highestSec);
   const newSteps = substituteSteps(steps, indexes, movement, sec);
   // A violation that the user made with a repeat, a reorder or a routine does not block a swap elsewhere.
   const addsViolation = listViolatingSteps(newSteps).some((step) => !listViolatingSteps(steps).includes(step));

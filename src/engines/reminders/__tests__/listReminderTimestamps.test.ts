@@ -2,11 +2,11 @@ import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
 
 import { getWeekday, listDatesFrom, toLocalDate } from '@/utils/localDate';
+import { MS_PER_HOUR } from '@/utils/timeUnits';
 
 import { listReminderTimestamps } from '..';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-const MS_PER_HOUR = 3_600_000;
 
 const formatLocalTime = (timestamp) => lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
 

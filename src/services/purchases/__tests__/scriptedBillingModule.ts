@@ -1,5 +1,5 @@
 import { PRODUCT_IDS } from '@/types/entitlement';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 const PRICES = { [PRODUCT_IDS.weekly]: '$3.99', [PRODUCT_IDS.yearly]: '$39.99', [PRODUCT_IDS.lifetime]: '$89.99' };
 const TRIAL_PHASE = { displayPrice: 'Free', isFree: true, period: 'P3D' };

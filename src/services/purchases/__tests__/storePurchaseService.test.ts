@@ -1,5 +1,5 @@
 import { PRODUCT_IDS } from '@/types/entitlement';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 import { createStorePurchaseService } from '../storePurchaseService';
 import { createScriptedBillingModule } from './scriptedBillingModule';

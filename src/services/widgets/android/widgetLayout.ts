@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 /** Sizes are in dp. */
 export interface WidgetFrame {
   width: number;
@@ -70,7 +72,7 @@ export function calculateWidgetLayout({ width, height, fontScale }: WidgetFrame)
   const captionLineCount = hasHeading ? 3 : 2;
   const titleHeight = textHeight - captionLineCount * captionSize * CAPTION_LINE_EM;
   const fittingTitleSize = titleHeight / (MAX_TITLE_LINE_COUNT * TITLE_LINE_EM + TITLE_PADDING_EM);
-  const titleSize = Math.max(MIN_TITLE_SIZE, Math.min(MAX_TITLE_SIZE, columnWidth / TITLE_COLUMN_EM, fittingTitleSize));
+  const titleSize = clamp(Math.min(columnWidth / TITLE_COLUMN_EM, fittingTitleSize), MIN_TITLE_SIZE, MAX_TITLE_SIZE);
 
   return {
     padding,

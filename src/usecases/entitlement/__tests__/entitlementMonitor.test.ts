@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
 import { PRODUCT_IDS } from '@/types/entitlement';
-import { MS_PER_DAY } from '@/utils/localDate';
+import { MS_PER_DAY } from '@/utils/timeUnits';
 
 import { createTestServices } from '../../../../test/testServices';
 import { startEntitlementMonitor } from '../entitlementMonitor';
