@@ -45,7 +45,7 @@ export interface FakePurchaseService extends PurchaseService {
 
 interface FakePurchaseOptions {
   clock?: Clock;
-  /** Plays the store account. Use another instance than the app's, which Delete all data clears. */
+  /** Simulates the store account. Use another instance than the app's, which Delete all data clears. */
   keyValueStore?: KeyValueStore;
   /** Initial values, used when `keyValueStore` holds none. */
   switches?: Partial<PurchaseSwitches>;

@@ -37,7 +37,7 @@ export interface FakeReminderScheduler extends ReminderScheduler {
 
 interface FakeReminderOptions {
   clock?: Clock;
-  /** Plays the system's settings. Use another instance than the app's, which Delete all data clears. */
+  /** Simulates the system's settings. Use another instance than the app's, which Delete all data clears. */
   keyValueStore?: KeyValueStore;
   /** Initial values, used when `keyValueStore` holds none. */
   switches?: Partial<ReminderSwitches>;

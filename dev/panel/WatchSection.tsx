@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { createWatchCompletion, type FakeWatchService } from '../fakeWatchService';
 
-/** Shows what the widgets and the watch hold for today, and plays the watch's Mark done. */
+/** Shows what the widgets and the watch hold for today, and simulates the watch's Mark done. */
 export function WatchSection({ watchService }: { watchService: FakeWatchService }) {
   const { clock } = useDependencies();
   const { snapshot, phoneRunMessage } = useStore(watchService.store);

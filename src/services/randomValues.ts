@@ -1,8 +1,10 @@
 import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
+const UUID_BYTE_COUNT = 16;
+
 export function createId(): string {
-  return v4({ random: getRandomBytes(16) });
+  return v4({ random: getRandomBytes(UUID_BYTE_COUNT) });
 }
 
 /** Returns a random unsigned 32-bit integer. */

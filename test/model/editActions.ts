@@ -1,6 +1,6 @@
 import { findProgram } from '@/catalog';
 import { listSwapCandidates } from '@/engines/plan';
-import { listBrokenConstraints } from '@/engines/plan/__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '@/engines/plan/__tests__/listViolatedConstraints';
 import { loadCoachOverview } from '@/usecases/coach/loadCoachOverview';
 import { rerollSuggestion } from '@/usecases/coach/rerollSuggestion';
 import { setPlanSaved } from '@/usecases/coach/setPlanSaved';
@@ -47,7 +47,7 @@ export async function rerollCoach(model, device, { pressCount, savesResult }) {
 
   const { plan, remainingRerollCount } = await loadCoachOverview(device);
   expect(remainingRerollCount).toBe(model.remainingRerolls);
-  expect(listBrokenConstraints(plan.steps, model.constraints, plan.estMinutes * 60)).toEqual([]);
+  expect(listViolatedConstraints(plan.steps, model.constraints, plan.estMinutes * 60)).toEqual([]);
   expect((await loadCoachOverview(device)).plan).toEqual(plan);
   if (savesResult) await setPlanSaved(device, plan.id, true);
 }

@@ -1,4 +1,4 @@
-import { listBrokenConstraints } from '@/engines/plan/__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '@/engines/plan/__tests__/listViolatedConstraints';
 import { loadProgramDetail } from '@/usecases/programs/loadProgramDetail';
 import { loadNewestHistoryEntries } from '@/usecases/progress/loadHistory';
 import { loadProgressOverview } from '@/usecases/progress/loadProgressOverview';
@@ -31,7 +31,7 @@ async function expectTodayToMatch(model, device) {
   const isStarted = data.runs.some((run) => run.planId === planId && run.isUnfinished);
   if (session.status !== 'planned' || isStarted) return;
   const targetSec = data.profile.minutesPerDay * 60 * VARIANT_TIME_SHARES[session.plan.variant];
-  expect(listBrokenConstraints(session.plan.steps, model.constraints, targetSec)).toEqual([]);
+  expect(listViolatedConstraints(session.plan.steps, model.constraints, targetSec)).toEqual([]);
 }
 
 async function expectProgressToMatch(model, device) {

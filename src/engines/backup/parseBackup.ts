@@ -4,6 +4,9 @@ import { findInconsistency } from './findInconsistency';
 export const MAX_BACKUP_MEGABYTES = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
+/** Tells a truncated backup from another format that starts with a brace, such as RTF. */
+const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/;
+
 export type BackupFailure =
   | { reason: 'too_large' | 'unreadable' | 'empty' | 'incomplete' | 'not_backup' | 'newer_version' }
   | ({ reason: 'invalid_record' } & BackupLocation);
@@ -20,7 +23,7 @@ export function parseBackup(fileText: string): BackupParseResult {
   try {
     document = JSON.parse(json);
   } catch {
-    return createFailure({ reason: /^\{\s*("|$)/.test(json) ? 'incomplete' : 'unreadable' });
+    return createFailure({ reason: JSON_OBJECT_START_PATTERN.test(json) ? 'incomplete' : 'unreadable' });
   }
 
   const header = backupHeaderSchema.safeParse(document);

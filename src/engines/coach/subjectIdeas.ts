@@ -65,16 +65,20 @@ function listFocusIdeas(context: CoachContext): SubjectIdea[] {
   });
 }
 
-/** Returns the ideas that fill a gap and then the others. Styles, goals and focus areas take turns within both. */
+/** Returns the ideas that fill a gap and then the others. Styles, goals and focus areas alternate within both. */
 export function listSubjectIdeas(context: CoachContext): CoachIdea[] {
   const random = createRandom(`${context.planRequest.seed}:${context.planRequest.date}:ideas`);
   const groups = [listStyleIdeas, listGoalIdeas, listFocusIdeas].map((listIdeas) =>
     shuffleItems(listIdeas(context), random),
   );
-  return [true, false].flatMap((fillsGap) =>
-    groups
-      .flatMap((group) => group.filter((idea) => idea.fillsGap === fillsGap).map((idea, index) => ({ idea, index })))
-      .sort((first, second) => first.index - second.index)
-      .map(({ idea }) => idea),
-  );
+  const gapGroups = groups.map((group) => group.filter((idea) => idea.fillsGap));
+  const otherGroups = groups.map((group) => group.filter((idea) => !idea.fillsGap));
+  return [...interleaveGroups(gapGroups), ...interleaveGroups(otherGroups)];
+}
+
+function interleaveGroups(groups: SubjectIdea[][]): SubjectIdea[] {
+  return groups
+    .flatMap((group) => group.map((idea, index) => ({ idea, index })))
+    .sort((first, second) => first.index - second.index)
+    .map(({ idea }) => idea);
 }

@@ -20,7 +20,7 @@ interface SuggestionOptions {
   filters: CoachFilters;
   /** Each value gives another session for the same idea. */
   variation: number;
-  /** The suggestion that the user passed on. The result has the next idea and avoids its movements. */
+  /** The suggestion that the user declined. The result has the next idea and avoids its movements. */
   previous?: Suggestion;
 }
 
@@ -39,10 +39,9 @@ export function listCoachIdeas(context: CoachContext, filters: CoachFilters): Co
   const fallbackReason = hasFilters(filters)
     ? 'Here’s one that fits what you asked for.'
     : 'Here’s a fresh mix of the movements that suit you.';
+  const specificIdeas = [...listSituationIdeas(context), ...listSubjectIdeas(context)];
   return [
-    ...[...listSituationIdeas(context), ...listSubjectIdeas(context)].filter((idea) =>
-      agreesWithFilters(idea, filters),
-    ),
+    ...specificIdeas.filter((idea) => agreesWithFilters(idea, filters)),
     { key: FALLBACK_IDEA_KEY, reason: fallbackReason, emphasis: {} },
   ];
 }

@@ -12,8 +12,7 @@ import { SAME_POSITION_TRANSITION_SEC } from './timing';
 const RANDOM_SCORE_RANGE = 2.5;
 /** For each unit between a movement's intensity and the phase's target. */
 const INTENSITY_PENALTY = 2;
-const WARM_UP_INTENSITY = 1.1;
-const COOL_DOWN_INTENSITY = 1;
+const OUTER_PHASE_INTENSITIES = { warm_up: 1.1, cool_down: 1 };
 
 /** A class opens standing, seated or on the back, and closes on the floor. */
 const POSITION_PENALTIES: Record<Phase, Partial<Record<Position, number>>> = {
@@ -69,9 +68,7 @@ function scorePhaseFit(movement: Movement, phase: Phase): number {
 
 /** Scores the pool of `phase`. Each call draws new random offsets. */
 export function listCandidates(spec: SessionSpec, phase: Phase): Candidate[] {
-  const targetIntensity = { warm_up: WARM_UP_INTENSITY, main: spec.targetIntensity, cool_down: COOL_DOWN_INTENSITY }[
-    phase
-  ];
+  const targetIntensity = phase === 'main' ? spec.targetIntensity : OUTER_PHASE_INTENSITIES[phase];
   const lengthFactor = getLengthFactor(spec);
   return spec.pool[phase].map((movement) => {
     const sec = roundStepSec(getPreferredSec(movement, spec, lengthFactor), movement);

@@ -8,13 +8,13 @@ import { canFillPhases } from './pool';
 import { selectCandidates } from './selection';
 import { sequenceEntries } from './sequencing';
 import type { SessionSpec } from './sessionSpec';
-import { countPacingFlaws, listBrokenTeachingRules } from './teachingRules';
+import { countPacingFlaws, listViolatedTeachingRules } from './teachingRules';
 import { calculateTotalSec } from './timing';
 
 /** Shares of the target length, with transitions. Each is near the middle of its teaching range. */
 const PHASE_SHARES = { warm_up: 0.17, cool_down: 0.155 };
 const MAX_ATTEMPT_COUNT = 10;
-/** A pacing flaw weighs less than a broken teaching rule, which costs 1. */
+/** A pacing flaw weighs less than a violated teaching rule, which costs 1. */
 const PACING_FLAW_COST = 0.4;
 
 export function calculateEntriesSec(entries: readonly SequenceEntry[]): number {
@@ -70,7 +70,7 @@ export function composeSession(spec: SessionSpec, getExtraCost: (steps: Step[]) 
       return composeMainPhase(spec, warmUp, composeOuterPhase(spec, 'cool_down', warmUp));
     },
     (steps) =>
-      listBrokenTeachingRules(steps, spec.isPriority).length +
+      listViolatedTeachingRules(steps, spec.isPriority).length +
       countPacingFlaws(steps) * PACING_FLAW_COST +
       getExtraCost(steps),
   );

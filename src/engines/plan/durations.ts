@@ -9,10 +9,11 @@ import {
   loadsWrists,
   MAX_WRIST_RUN_SEC,
   MIN_PLANNED_STEP_SEC,
-  sumWristRunSec,
+  sumLeadingWristSec,
+  sumTrailingWristSec,
 } from './stepRules';
 
-/** The lengths that a teacher would call. No gap exceeds `ADJUSTMENT_PRECISION_SEC`, so an adjustment converges. */
+/** The round lengths that a step can have. No gap exceeds `ADJUSTMENT_PRECISION_SEC`, so an adjustment converges. */
 const STEP_LENGTHS_SEC = [MIN_PLANNED_STEP_SEC, 30, 40, 45, 50, 60, 75, 90, 105, 120];
 
 export const ADJUSTMENT_PRECISION_SEC = LENGTH_TOLERANCE_SEC / 2;
@@ -25,7 +26,8 @@ export function roundStepSec(sec: number, movement: Movement): number {
   const maxSec = getMaxStepSec(movement);
   let nearestSec = MIN_PLANNED_STEP_SEC;
   for (const lengthSec of STEP_LENGTHS_SEC) {
-    if (lengthSec > maxSec || lengthSec + nearestSec >= sec * 2) break;
+    const midpointSec = (nearestSec + lengthSec) / 2;
+    if (lengthSec > maxSec || sec <= midpointSec) break;
     nearestSec = lengthSec;
   }
   return nearestSec;
@@ -42,7 +44,7 @@ function findExtension(entries: SequenceEntry[], index: number): Adjustment | nu
   const sec = STEP_LENGTHS_SEC.find((lengthSec) => lengthSec > currentSec);
   if (!sec || sec > getMaxStepSec(movement)) return null;
   if (loadsWrists(movement)) {
-    const adjacentSec = sumWristRunSec(entries, index - 1, -1) + sumWristRunSec(entries, index + 1, 1);
+    const adjacentSec = sumTrailingWristSec(entries.slice(0, index)) + sumLeadingWristSec(entries.slice(index + 1));
     if (adjacentSec + sec * countSides(movement) > MAX_WRIST_RUN_SEC) return null;
   }
   return { index, sec, cost: sec / movement.defaultSec + movement.intensity * GROWTH_COST_PER_INTENSITY };

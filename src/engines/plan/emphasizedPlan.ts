@@ -6,9 +6,9 @@ import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { composeSession } from './composition';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
-import { getSessionIntensity, listKeyFocusAreas } from './sessionSummary';
-import { calculateMainShare, TEACHING_RULES } from './teachingRules';
-import { listFittingTitles, listSubjectTitles, pickFreshTitle } from './titles';
+import { calculateMainShare, getSessionIntensity, listKeyFocusAreas } from './sessionSummary';
+import { TEACHING_RULES } from './teachingRules';
+import { listFittingTitles, listSubjectTitles, pickLeastRecentTitle } from './titles';
 import type { PlanRequest } from './types';
 
 /** The share of the main time that an emphasized style, goal or focus area must get. */
@@ -92,5 +92,5 @@ export function generateEmphasizedPlan(
   if (!steps || !meetsEmphasis(steps)) return null;
   const subjectTitles = listSubjectTitles(steps, emphasis);
   const titles = subjectTitles.length > 0 ? subjectTitles : listFittingTitles(steps, request.profile.goals);
-  return { steps, estMinutes: emphasis.minutes, title: pickFreshTitle(titles, request, random) };
+  return { steps, estMinutes: emphasis.minutes, title: pickLeastRecentTitle(titles, request, random) };
 }

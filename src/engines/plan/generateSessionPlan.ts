@@ -3,7 +3,7 @@ import type { PlanDraft } from '@/types/plan';
 import { composeSession } from './composition';
 import { chooseReason } from './reasons';
 import { createSessionSpec } from './sessionSpec';
-import { listFittingTitles, pickFreshTitle } from './titles';
+import { listFittingTitles, pickLeastRecentTitle } from './titles';
 import type { PlanRequest } from './types';
 
 /** Returns the standard plan for a request, or null when the pool cannot fill the three phases. It is deterministic. */
@@ -14,7 +14,7 @@ export function generateSessionPlan(request: PlanRequest): PlanDraft | null {
   return {
     steps,
     estMinutes: request.profile.minutesPerDay,
-    title: pickFreshTitle(listFittingTitles(steps, request.profile.goals), request, spec.random),
+    title: pickLeastRecentTitle(listFittingTitles(steps, request.profile.goals), request, spec.random),
     reason: chooseReason(steps, request, spec.random),
   };
 }

@@ -1,5 +1,5 @@
 import { type Style, STYLES } from '@/types/movement';
-import { addDaysToDate, DAYS_PER_WEEK } from '@/utils/localDate';
+import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK } from '@/utils/localDate';
 
 import type { PlanRequest, RecentSession } from './types';
 
@@ -8,7 +8,7 @@ function sortNewestFirst(sessions: RecentSession[], request: PlanRequest): Recen
   return sessions
     .filter((session) => session.date <= request.date)
     .reverse()
-    .sort((first, second) => Number(second.date > first.date) - Number(second.date < first.date));
+    .sort((first, second) => countDaysBetween(first.date, second.date));
 }
 
 /** Returns the completed sessions up to the request's date, newest first. */

@@ -5,7 +5,7 @@ import { sumBy } from '@/utils/sumBy';
 
 import { type Block, sortBlocks } from './blocks';
 import { isRelease } from './repertoire';
-import { MAX_WRIST_RUN_SEC, sumWristRunSec } from './stepRules';
+import { MAX_WRIST_RUN_SEC, sumLeadingWristSec, sumTrailingWristSec } from './stepRules';
 import { MAX_FLOOR_STANDING_CHANGES } from './teachingRules';
 import { isFloorStandingChange } from './timing';
 
@@ -26,7 +26,7 @@ const MAIN_ORDERS: Position[][] = [
 ];
 
 const POSITION_CHANGE_COST = 1;
-const BROKEN_RULE_COST = 10;
+const RULE_VIOLATION_COST = 10;
 /** For neighboring blocks that exceed the wrist limit together, which the sequencer would have to interrupt. */
 const WRIST_OVERFLOW_COST = 3;
 /** For each unit of intensity above the phase's mean, at either end of the phase. */
@@ -63,11 +63,11 @@ function calculateAdjacencyCost(blocks: Pick<MeasuredBlock, 'position' | 'wristS
     const block = blocks[index];
     if (block.position !== previousBlock.position) cost += POSITION_CHANGE_COST;
     // Side-lying blocks of two phases in a row would turn the user over three times.
-    else if (block.position === 'side_lying') cost += BROKEN_RULE_COST;
+    if (block.position === 'side_lying' && previousBlock.position === 'side_lying') cost += RULE_VIOLATION_COST;
     if (previousBlock.wristSec + block.wristSec > MAX_WRIST_RUN_SEC) cost += WRIST_OVERFLOW_COST;
     if (isFloorStandingChange(previousBlock.position, block.position)) floorStandingChangeCount++;
   }
-  return cost + (floorStandingChangeCount > MAX_FLOOR_STANDING_CHANGES ? BROKEN_RULE_COST : 0);
+  return cost + (floorStandingChangeCount > MAX_FLOOR_STANDING_CHANGES ? RULE_VIOLATION_COST : 0);
 }
 
 /** The cost is lowest when the most intense blocks are in the middle of the phase, and releases are late. */
@@ -86,9 +86,8 @@ function calculateIntensityCost(blocks: MeasuredBlock[]): number {
 
 /** Returns the main blocks in the order that best leads from `warmUp` to `coolDown`, neither of which is empty. */
 export function orderMainBlocks(blocks: Block[], warmUp: SequenceEntry[], coolDown: SequenceEntry[]): Block[] {
-  const lastIndex = warmUp.length - 1;
-  const warmUpEnd = { position: warmUp[lastIndex].movement.position, wristSec: sumWristRunSec(warmUp, lastIndex, -1) };
-  const coolDownStart = { position: coolDown[0].movement.position, wristSec: sumWristRunSec(coolDown, 0, 1) };
+  const warmUpEnd = { position: warmUp[warmUp.length - 1].movement.position, wristSec: sumTrailingWristSec(warmUp) };
+  const coolDownStart = { position: coolDown[0].movement.position, wristSec: sumLeadingWristSec(coolDown) };
   const measuredBlocks = measureBlocks(blocks);
   const bestOrder = findMaxBy(
     MAIN_ORDERS.map((order) => sortBlocks(measuredBlocks, order)),

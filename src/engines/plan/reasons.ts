@@ -5,8 +5,7 @@ import { pickWeighted, type Random } from '@/utils/seededRandom';
 
 import { listCompletedSessions, listMissingStyles } from './history';
 import { FOCUS_NOUNS, GOAL_NOUNS, STYLE_NOUNS } from './phrases';
-import { getLeadingFocus, listSessionStyles } from './sessionSummary';
-import { calculateMainShare } from './teachingRules';
+import { calculateMainShare, getLeadingFocus, listSessionStyles } from './sessionSummary';
 import type { PlanRequest } from './types';
 
 /** The shares from which a reason may say that something was added, a goal leads, or the session is a change. */

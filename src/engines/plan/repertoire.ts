@@ -62,15 +62,16 @@ export function isRelease(movement: Movement): boolean {
   return isDeepStretch(movement) || isClosingMovement(movement);
 }
 
-/** Reorders the members of each progression among the indexes that they occupy in `items`. */
+/** Reorders the members of each progression among the indexes that they occupy in `items`, which are distinct. */
 export function applyProgressions<Item extends { movement: Movement }>(items: Item[]): Item[] {
-  return PROGRESSIONS.reduce((ordered, progression) => {
+  let ordered = items;
+  for (const progression of PROGRESSIONS) {
     const getRank = (item: Item) => progression.indexOf(item.movement.id);
-    const members = ordered
-      .filter((item) => getRank(item) >= 0)
-      .sort((first, second) => getRank(first) - getRank(second));
-    return members.length < 2
-      ? ordered
-      : ordered.map((item) => (getRank(item) >= 0 ? (members.shift() ?? item) : item));
-  }, items);
+    const members = ordered.filter((item) => getRank(item) >= 0);
+    if (members.length < 2) continue;
+
+    const sortedMembers = [...members].sort((first, second) => getRank(first) - getRank(second));
+    ordered = ordered.map((item) => (members.includes(item) ? sortedMembers[members.indexOf(item)] : item));
+  }
+  return ordered;
 }

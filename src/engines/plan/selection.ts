@@ -4,10 +4,10 @@ import { findMaxBy } from '@/utils/findMaxBy';
 import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import type { Candidate } from './candidates';
-import { MAX_WRIST_RUN_SEC, STRENUOUS_INTENSITY, sumWristRunSec } from './stepRules';
+import { MAX_WRIST_RUN_SEC, STRENUOUS_INTENSITY, sumTrailingWristSec } from './stepRules';
 import { isFloorStandingChange } from './timing';
 
-/** A phase gets one body position for each stretch of this length. */
+/** A phase gets one body position for each interval of this length. */
 const SEC_PER_POSITION = 200;
 const NEW_POSITION_PENALTY = 1.5;
 const EXCESS_POSITION_PENALTY = 6;
@@ -88,7 +88,7 @@ function scoreCandidate(
   return score;
 }
 
-function shareStrain(first: Movement, second: Movement): boolean {
+function haveSharedStrain(first: Movement, second: Movement): boolean {
   if (Math.min(first.intensity, second.intensity) >= STRENUOUS_INTENSITY) return true;
   return first.loadedAreas.includes('lower_back') && second.loadedAreas.includes('lower_back');
 }
@@ -103,7 +103,7 @@ function recordSelection(selectedState: CandidateState, states: CandidateState[]
   for (const state of states) {
     if (state.block !== block) continue;
     if (state.candidate.movement.focus[0] === candidate.movement.focus[0]) state.score -= SIMILARITY_PENALTY;
-    if (shareStrain(state.candidate.movement, candidate.movement)) state.score -= STRAIN_PENALTY;
+    if (haveSharedStrain(state.candidate.movement, candidate.movement)) state.score -= STRAIN_PENALTY;
   }
 }
 
@@ -112,7 +112,7 @@ export function selectCandidates(input: SelectionInput): Candidate[] {
   const { candidates, budgetSec, warmUp = [], coolDown = [] } = input;
   const usedMovements = new Set([...warmUp, ...coolDown].map((entry) => entry.movement));
   const blocks = POSITIONS.map((position) => {
-    const wristSec = warmUp.at(-1)?.movement.position === position ? sumWristRunSec(warmUp, warmUp.length - 1, -1) : 0;
+    const wristSec = warmUp.at(-1)?.movement.position === position ? sumTrailingWristSec(warmUp) : 0;
     return { position, sec: 0, wristSec, movementCount: 0, score: 0 };
   });
   const states = candidates.map((candidate) => ({

@@ -4,7 +4,7 @@ import { sumBy } from '@/utils/sumBy';
 
 import type { Candidate } from './candidates';
 import { isFinalRelaxation } from './repertoire';
-import { MAX_WRIST_RUN_SEC, sumWristRunSec } from './stepRules';
+import { MAX_WRIST_RUN_SEC, sumLeadingWristSec, sumTrailingWristSec } from './stepRules';
 
 /** Exceeds the spread of candidate scores, so a substitute is always among the least used movements. */
 const USE_PENALTY = 100;
@@ -15,7 +15,7 @@ function canConcatenate(preceding: readonly SequenceEntry[], following: readonly
   if (!lastMovement || following.length === 0) return true;
   if (isFinalRelaxation(lastMovement)) return false;
   if (lastMovement === following[0].movement && !lastMovement.unilateral) return false;
-  return sumWristRunSec(preceding, preceding.length - 1, -1) + sumWristRunSec(following, 0, 1) <= MAX_WRIST_RUN_SEC;
+  return sumTrailingWristSec(preceding) + sumLeadingWristSec(following) <= MAX_WRIST_RUN_SEC;
 }
 
 function findSubstitute(entries: SequenceEntry[], candidates: Candidate[]): Candidate | undefined {

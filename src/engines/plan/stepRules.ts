@@ -19,16 +19,20 @@ export function loadsWrists(movement: Movement): boolean {
   return movement.loadedAreas.includes('wrists');
 }
 
-/** Returns the step time of the consecutive wrist-loading entries from `startIndex` on, in `direction`. */
-export function sumWristRunSec(entries: readonly SequenceEntry[], startIndex: number, direction: 1 | -1): number {
-  let totalSec = 0;
-  for (let index = startIndex; entries[index] && loadsWrists(entries[index].movement); index += direction) {
-    totalSec += getEntrySec(entries[index]);
-  }
-  return totalSec;
+/** Returns the step time of the consecutive wrist-loading entries with which `entries` start. */
+export function sumLeadingWristSec(entries: readonly SequenceEntry[]): number {
+  return sumWristRunSec(entries, 0, 1);
 }
 
-/** Returns the step time of `entry` over all of its sides. */
-function getEntrySec({ movement, sec }: SequenceEntry): number {
-  return sec * countSides(movement);
+/** Returns the step time of the consecutive wrist-loading entries with which `entries` end. */
+export function sumTrailingWristSec(entries: readonly SequenceEntry[]): number {
+  return sumWristRunSec(entries, entries.length - 1, -1);
+}
+
+function sumWristRunSec(entries: readonly SequenceEntry[], startIndex: number, direction: 1 | -1): number {
+  let totalSec = 0;
+  for (let index = startIndex; entries[index] && loadsWrists(entries[index].movement); index += direction) {
+    totalSec += entries[index].sec * countSides(entries[index].movement);
+  }
+  return totalSec;
 }

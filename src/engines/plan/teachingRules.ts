@@ -3,7 +3,7 @@ import { type Movement, type Phase, PHASES } from '@/types/movement';
 import type { Step } from '@/types/plan';
 
 import { isRelease } from './repertoire';
-import { calculateMeanIntensity, calculateMeanMet, listMainSteps } from './sessionSummary';
+import { calculateMainShare, calculateMeanIntensity, calculateMeanMet, listMainSteps } from './sessionSummary';
 import { MIN_PLANNED_STEP_SEC } from './stepRules';
 import { isFloorStandingChange, sumStepSec } from './timing';
 
@@ -79,14 +79,8 @@ function turnsOverOncePerBlock(steps: readonly Step[]): boolean {
   );
 }
 
-/** Returns the share of the main time that goes to movements that match `predicate`. */
-export function calculateMainShare(steps: readonly Step[], predicate: (movement: Movement) => boolean): number {
-  const mainSteps = listMainSteps(steps);
-  return sumStepSec(mainSteps.filter((step) => predicate(getMovement(step.movementId)))) / sumStepSec(mainSteps);
-}
-
 /** Every step must be in the catalog. `servesGoal` selects the movements that must get half of the main time. */
-export function listBrokenTeachingRules(
+export function listViolatedTeachingRules(
   steps: readonly Step[],
   servesGoal: (movement: Movement) => boolean,
 ): TeachingRule[] {
@@ -108,9 +102,9 @@ export function listBrokenTeachingRules(
 /** Counts two flaws that no teaching rule covers: a step of the minimum length, and a release before the work. */
 export function countPacingFlaws(steps: readonly Step[]): number {
   const mainSteps = listMainSteps(steps);
-  const hasRushedStep = steps.some((step) => step.sec === MIN_PLANNED_STEP_SEC);
+  const hasMinLengthStep = steps.some((step) => step.sec === MIN_PLANNED_STEP_SEC);
   const hasEarlyRelease = mainSteps
     .slice(0, mainSteps.length / 2)
     .some((step) => isRelease(getMovement(step.movementId)));
-  return Number(hasRushedStep) + Number(hasEarlyRelease);
+  return Number(hasMinLengthStep) + Number(hasEarlyRelease);
 }

@@ -128,10 +128,11 @@ export function listFittingTitles(steps: readonly Step[], goals: readonly Goal[]
 }
 
 /** Picks one of `titles` that no recent session had, or else the one that was used longest ago. */
-export function pickFreshTitle(titles: string[], request: PlanRequest, random: Random): string {
-  const freshTitles = listPrecedingSessions(request).reduce(
-    (remaining, session) => (remaining.length > 1 ? remaining.filter((title) => title !== session.title) : remaining),
-    titles,
-  );
-  return pickItem(freshTitles, random);
+export function pickLeastRecentTitle(titles: string[], request: PlanRequest, random: Random): string {
+  let remainingTitles = titles;
+  for (const session of listPrecedingSessions(request)) {
+    if (remainingTitles.length === 1) break;
+    remainingTitles = remainingTitles.filter((title) => title !== session.title);
+  }
+  return pickItem(remainingTitles, random);
 }

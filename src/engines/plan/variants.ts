@@ -1,15 +1,16 @@
 import type { SequenceEntry } from '@/catalog/sequenceEntries';
 import { LEVELS, type Movement, type Phase } from '@/types/movement';
-import type { PlanDraft, Step } from '@/types/plan';
+import type { PlanDraft } from '@/types/plan';
 import { SEC_PER_MINUTE } from '@/utils/timeUnits';
 
 import { calculateEntriesSec, composeMainPhase, composeSession, findBestAttempt } from './composition';
+import { getCoverMovementId } from './coverMovements';
 import { adjustDurations } from './durations';
 import { canFillPhases } from './pool';
 import { createSessionSpec, type SessionSpec } from './sessionSpec';
-import { calculateMeanIntensity, getCoverMovementId, getLeadingFocus, listMainSteps } from './sessionSummary';
-import { listBrokenTeachingRules, TEACHING_RULES } from './teachingRules';
-import { listFittingTitles, pickFreshTitle } from './titles';
+import { calculateMainIntensity, getLeadingFocus } from './sessionSummary';
+import { listViolatedTeachingRules, TEACHING_RULES } from './teachingRules';
+import { listFittingTitles, pickLeastRecentTitle } from './titles';
 import type { PlanRequest } from './types';
 
 const LIGHTER_TIME_SHARE = 0.8;
@@ -37,8 +38,7 @@ function containsMovement(plan: StandardPlan, movement: Movement, phase: Phase):
 function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft | null {
   const level = LEVELS[Math.max(0, LEVELS.indexOf(request.profile.level) - 1)];
   const baseSpec = createSessionSpec({ ...request, profile: { ...request.profile, level } });
-  const getMainIntensity = (steps: Step[]) => calculateMeanIntensity(listMainSteps(steps));
-  const standardIntensity = getMainIntensity(plan.steps);
+  const standardIntensity = calculateMainIntensity(plan.steps);
   const spec: SessionSpec = {
     ...baseSpec,
     targetSec: Math.round(plan.estMinutes * SEC_PER_MINUTE * LIGHTER_TIME_SHARE),
@@ -52,16 +52,16 @@ function createLighterPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
 
   // Being lighter outweighs all teaching rules together.
   const steps = composeSession(spec, (attempt) =>
-    getMainIntensity(attempt) < standardIntensity ? 0 : TEACHING_RULES.length,
+    calculateMainIntensity(attempt) < standardIntensity ? 0 : TEACHING_RULES.length,
   );
   if (!steps) return null;
   const titles = listFittingTitles(steps, request.profile.goals);
   return {
     steps,
     estMinutes: Math.round(spec.targetSec / SEC_PER_MINUTE),
-    title: titles.includes(plan.title) ? plan.title : pickFreshTitle(titles, request, spec.random),
+    title: titles.includes(plan.title) ? plan.title : pickLeastRecentTitle(titles, request, spec.random),
     reason:
-      getMainIntensity(steps) < standardIntensity
+      calculateMainIntensity(steps) < standardIntensity
         ? 'Gentler movements and a little less time. It all counts.'
         : 'A little less time on the mat. It all counts.',
   };
@@ -98,7 +98,7 @@ function createQuickerPlan(plan: StandardPlan, request: PlanRequest): PlanDraft 
 
   const steps = findBestAttempt(
     () => composeMainPhase(spec, warmUp, coolDown),
-    (attempt) => listBrokenTeachingRules(attempt, spec.isPriority).filter((rule) => rule !== 'phase_shares').length,
+    (attempt) => listViolatedTeachingRules(attempt, spec.isPriority).filter((rule) => rule !== 'phase_shares').length,
   );
   if (!steps) return null;
   return {

@@ -1,6 +1,9 @@
 /** Words that people add to or drop from a name. */
 const FILLER_WORDS = ['the', 'a', 'pose'];
 
+/** A shorter word that ends in "s", such as "abs", is kept whole. */
+const MIN_PLURAL_LENGTH = 4;
+
 const NUMERALS = new Map([
   ['one', '1'],
   ['i', '1'],
@@ -31,5 +34,5 @@ export function toNumeral(word: string): string {
 }
 
 function removePluralEnding(word: string): string {
-  return word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
+  return word.length >= MIN_PLURAL_LENGTH && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
 }

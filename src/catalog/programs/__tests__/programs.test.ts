@@ -1,7 +1,7 @@
 import { estimateMinutes } from '@/engines/plan';
-import { listBrokenConstraints } from '@/engines/plan/__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '@/engines/plan/__tests__/listViolatedConstraints';
 import { createRequest, listMovementIds } from '@/engines/plan/__tests__/planFixtures';
-import { listBrokenTeachingRules } from '@/engines/plan/teachingRules';
+import { listViolatedTeachingRules } from '@/engines/plan/teachingRules';
 import { GOALS, LEVELS } from '@/types/movement';
 
 import { findProgram, PROGRAMS } from '..';
@@ -48,13 +48,13 @@ describe.each(PROGRAMS)('$id', (program) => {
   test('each day keeps the hard constraints of the program’s level and tier', () => {
     const constraints = createRequest({ premiumActive: program.tier === 'premium', profile: { level: program.level } });
     expect(
-      listDayProblems(program, ({ steps }) => listBrokenConstraints(steps, constraints, estimateMinutes(steps) * 60)),
+      listDayProblems(program, ({ steps }) => listViolatedConstraints(steps, constraints, estimateMinutes(steps) * 60)),
     ).toEqual([]);
   });
 
   test('each day keeps the teaching rules', () => {
     const servesGoal = (movement) => movement.goals.some((goal) => program.goals.includes(goal));
-    expect(listDayProblems(program, ({ steps }) => listBrokenTeachingRules(steps, servesGoal))).toEqual([]);
+    expect(listDayProblems(program, ({ steps }) => listViolatedTeachingRules(steps, servesGoal))).toEqual([]);
   });
 
   test('the last day is the longest', () => {

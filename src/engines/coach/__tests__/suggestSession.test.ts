@@ -7,19 +7,19 @@ import { SESSION_INTENSITIES } from '@/types/plan';
 import { suggestSession } from '..';
 import { createContext, createSession } from './coachFixtures';
 import { getSessionIntensity, sumStepSec } from '../../plan';
-import { listBrokenConstraints } from '../../plan/__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '../../plan/__tests__/listViolatedConstraints';
 import { calculateWeightedMean, listMovementIds, requestArbitrary } from '../../plan/__tests__/planFixtures';
 
 const WEEK_SESSIONS = [createSession('2027-01-04')];
 
-function suggest(context, filters = {}, options = {}) {
+function createSuggestion(context, filters = {}, options = {}) {
   return suggestSession(context, { filters: { ...NO_COACH_FILTERS, ...filters }, variation: 0, ...options });
 }
 
 function listSuggestions(context, count) {
   const suggestions = [];
   for (let variation = 0; variation < count; variation++) {
-    suggestions.push(suggest(context, {}, { variation, previous: suggestions.at(-1) }));
+    suggestions.push(createSuggestion(context, {}, { variation, previous: suggestions.at(-1) }));
   }
   return suggestions;
 }
@@ -38,10 +38,10 @@ test('a suggestion breaks no hard constraint, whatever the filters', () => {
     intensity: fc.constantFrom(null, null, ...SESSION_INTENSITIES),
   });
   const property = fc.property(requestArbitrary, filtersArbitrary, fc.nat(23), (request, filters, hour) => {
-    const suggestion = suggest(createContext({ request, hour, weekSessions: WEEK_SESSIONS }), filters);
+    const suggestion = createSuggestion(createContext({ request, hour, weekSessions: WEEK_SESSIONS }), filters);
     fc.pre(suggestion !== null);
     const { steps, estMinutes } = suggestion.draft;
-    expect(listBrokenConstraints(steps, request, (filters.minutes ?? estMinutes) * 60)).toEqual([]);
+    expect(listViolatedConstraints(steps, request, (filters.minutes ?? estMinutes) * 60)).toEqual([]);
   });
   fc.assert(property, { numRuns: 150 });
 });
@@ -75,34 +75,35 @@ describe('another option', () => {
 });
 
 test('a session that promises the minutes milestone is long enough for it', () => {
-  const { draft } = suggest(createContext({ weekSessions: WEEK_SESSIONS, totals: { activeMinutes: 284 } }));
-  expect([draft.reason, sumStepSec(draft.steps) >= 16 * 60]).toEqual([expect.stringContaining('300'), true]);
+  const { draft } = createSuggestion(createContext({ weekSessions: WEEK_SESSIONS, totals: { activeMinutes: 284 } }));
+  expect(draft.reason).toContain('300');
+  expect(sumStepSec(draft.steps)).toBeGreaterThanOrEqual(16 * 60);
 });
 
 test('a duration filter that is too short for the minutes milestone drops the promise', () => {
   const context = createContext({ weekSessions: WEEK_SESSIONS, totals: { activeMinutes: 284 } });
-  expect(suggest(context, { minutes: 5 }).ideaKey).not.toBe('milestone');
+  expect(createSuggestion(context, { minutes: 5 }).ideaKey).not.toBe('milestone');
 });
 
 describe.each(LEVELS)('filters at %s level', (level) => {
   const context = createContext({ request: { premiumActive: true, profile: { level } }, weekSessions: WEEK_SESSIONS });
 
   test.each(COACH_MINUTES_OPTIONS)('%i minutes', (minutes) => {
-    expect(suggest(context, { minutes }).draft.estMinutes).toBe(minutes);
+    expect(createSuggestion(context, { minutes }).draft.estMinutes).toBe(minutes);
   });
 
   test.each(SESSION_INTENSITIES)('%s intensity', (intensity) => {
-    expect(getSessionIntensity(suggest(context, { intensity }).draft.steps)).toBe(intensity);
+    expect(getSessionIntensity(createSuggestion(context, { intensity }).draft.steps)).toBe(intensity);
   });
 
   test.each(COACH_FOCUS_OPTIONS)('%s focus', (focus) => {
     expect(
-      calculateMainShare(suggest(context, { focus }), (movement) => movement.focus.includes(focus)),
+      calculateMainShare(createSuggestion(context, { focus }), (movement) => movement.focus.includes(focus)),
     ).toBeGreaterThanOrEqual(0.4);
   });
 });
 
 test('filters that nothing satisfies give no suggestion', () => {
   const context = createContext({ request: { premiumActive: true, profile: { cautionAreas: ['wrists'] } } });
-  expect(suggest(context, { focus: 'arms', intensity: 'energetic' })).toBeNull();
+  expect(createSuggestion(context, { focus: 'arms', intensity: 'energetic' })).toBeNull();
 });

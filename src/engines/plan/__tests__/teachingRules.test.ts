@@ -1,21 +1,28 @@
-import { listBrokenTeachingRules } from '../teachingRules';
+import { listViolatedTeachingRules } from '../teachingRules';
 import { parseSteps } from './planFixtures';
 
 const servesCoreGoal = (movement) => movement.goals.includes('core_strength');
 
-/** Returns a sound session, with `middleDescriptions` inserted at the center of its main phase. */
+/** Returns a valid session, with `middleDescriptions` inserted at the center of its main phase. */
 function createSession(middleDescriptions, { warmUpSec = 60, lastMainId = 'heel-slides' } = {}) {
-  const inPhase = (phase, ...descriptions) => parseSteps(...descriptions).map((step) => ({ ...step, phase }));
+  const parsePhaseSteps = (phase, ...descriptions) => parseSteps(...descriptions).map((step) => ({ ...step, phase }));
   return [
-    ...inPhase('warm_up', `knee-sways ${warmUpSec}`, `pelvic-tilt ${warmUpSec}`),
-    ...inPhase('main', 'knee-fallouts 50', 'footwork 50', 'glute-bridge 50', 'dead-bug 50', ...middleDescriptions),
-    ...inPhase('main', 'toe-taps 50', 'chest-lift 50', `${lastMainId} 120`),
-    ...inPhase('cool_down', 'floor-angels 50', 'knees-to-chest 50'),
+    ...parsePhaseSteps('warm_up', `knee-sways ${warmUpSec}`, `pelvic-tilt ${warmUpSec}`),
+    ...parsePhaseSteps(
+      'main',
+      'knee-fallouts 50',
+      'footwork 50',
+      'glute-bridge 50',
+      'dead-bug 50',
+      ...middleDescriptions,
+    ),
+    ...parsePhaseSteps('main', 'toe-taps 50', 'chest-lift 50', `${lastMainId} 120`),
+    ...parsePhaseSteps('cool_down', 'floor-angels 50', 'knees-to-chest 50'),
   ];
 }
 
-test('a sound session breaks no rule', () => {
-  expect(listBrokenTeachingRules(createSession([]), servesCoreGoal)).toEqual([]);
+test('a valid session breaks no rule', () => {
+  expect(listViolatedTeachingRules(createSession([]), servesCoreGoal)).toEqual([]);
 });
 
 test.each([
@@ -28,11 +35,11 @@ test.each([
     createSession(['clamshell 30 left', 'clamshell 30 right', 'side-kick 30 left', 'side-kick 30 right']),
   ],
 ])('%s is detected', (rule, steps) => {
-  expect(listBrokenTeachingRules(steps, servesCoreGoal)).toEqual([rule]);
+  expect(listViolatedTeachingRules(steps, servesCoreGoal)).toEqual([rule]);
 });
 
 test('goal_share is detected', () => {
-  expect(listBrokenTeachingRules(createSession([]), (movement) => movement.goals.includes('balance'))).toEqual([
+  expect(listViolatedTeachingRules(createSession([]), (movement) => movement.goals.includes('balance'))).toEqual([
     'goal_share',
   ]);
 });

@@ -3,7 +3,13 @@ import { getMovement, MOVEMENTS } from '@/catalog';
 import { getFormCue, getSpokenIntroduction } from '..';
 
 const BIRD_DOG = getMovement('bird-dog');
-const STEPS = ['left', 'right'].map((side) => ({ movementId: BIRD_DOG.id, side, sec: 30, phase: 'main' }));
+const STEPS = ['left', 'right'].map((side) => ({
+  movementId: BIRD_DOG.id,
+  side,
+  sec: 30,
+  phase: 'main',
+  playedSec: 30,
+}));
 
 test('the voice names the movement and the side, and sets it up', () => {
   expect(getSpokenIntroduction(STEPS, 0, true)).toBe(`Bird dog, left side. ${BIRD_DOG.setupCue}`);

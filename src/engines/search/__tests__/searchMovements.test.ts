@@ -45,7 +45,7 @@ test.each([
   ['a wrong first letter', 'vutterfly', 'butterfly'],
   ['a spelling by ear', 'mermade', 'mermaid'],
   ['two typos in a long word', 'chatarunga', 'chaturanga'],
-])('forgives %s: "%s"', (_, query, expectedId) => {
+])('tolerates %s: "%s"', (_, query, expectedId) => {
   expect(searchIds(query)[0]).toBe(expectedId);
 });
 

@@ -104,7 +104,8 @@ describe.each([
 
   test('an unsubscribed listener gets no change', () => {
     const listener = jest.fn();
-    service.subscribeToChanges(listener)();
+    const unsubscribe = service.subscribeToChanges(listener);
+    unsubscribe();
     store.setSwitches({ ownedProductId: PRODUCT_IDS.weekly });
     expect(listener).not.toHaveBeenCalled();
   });

@@ -4,7 +4,7 @@ import { MS_PER_DAY } from '@/utils/timeUnits';
 const PRICES = { [PRODUCT_IDS.weekly]: '$3.99', [PRODUCT_IDS.yearly]: '$39.99', [PRODUCT_IDS.lifetime]: '$89.99' };
 const TRIAL_PHASE = { displayPrice: 'Free', isFree: true, period: 'P3D' };
 
-/** Plays modules/store-billing with the records of one store. `setSwitches` takes the fake's switches. */
+/** Simulates modules/store-billing with the records of one store. `setSwitches` takes the fake's switches. */
 export function createScriptedBillingModule(store: 'appStore' | 'googlePlay', clock) {
   const isGooglePlay = store === 'googlePlay';
   const switches = { trialEligible: true, ownedProductId: null, pendingProductId: null };

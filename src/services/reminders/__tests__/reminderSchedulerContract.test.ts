@@ -116,7 +116,8 @@ describe.each([
     const [id] = await scheduler.schedule(createRequest(['05T18:00']));
     device.pressNotification(id);
 
-    scheduler.subscribeToPresses(listener)();
+    const unsubscribe = scheduler.subscribeToPresses(listener);
+    unsubscribe();
     scheduler.subscribeToPresses(listener);
     expect(listener.mock.calls).toEqual([['/']]);
   });

@@ -57,7 +57,8 @@ it('has an empty inbox on a platform without the module', async () => {
   const watchService = createDeviceWatchService();
 
   await watchService.publishSnapshot(createExampleSnapshot());
-  watchService.subscribeToInbox(jest.fn())();
+  const unsubscribe = watchService.subscribeToInbox(jest.fn());
+  unsubscribe();
 
   expect(await watchService.listInboxMessages()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { PROGRAMS } from '@/catalog';
 import { CAUTION_AREAS } from '@/types/movement';
 
 import { generateSessionPlan, replaceExcludedSteps } from '../..';
-import { listBrokenConstraints } from '../../__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '../../__tests__/listViolatedConstraints';
 import { createRequest, hideAllExcept, parseSteps, requestArbitrary } from '../../__tests__/planFixtures';
 
 function replaceSteps(steps, profile, firstEditableIndex = 0) {
@@ -58,8 +58,8 @@ test('after any change of cautions and hidden movements, only a drop can break a
         constraints: request,
       });
       const hasDrop = changes.some(({ replacementId }) => replacementId === null);
-      const broken = listBrokenConstraints(steps, request, plan.estMinutes * 60);
-      expect(broken.filter((message) => !(hasDrop && /^(length|phases)/.test(message)))).toEqual([]);
+      const violations = listViolatedConstraints(steps, request, plan.estMinutes * 60);
+      expect(violations.filter((message) => !(hasDrop && /^(length|phases)/.test(message)))).toEqual([]);
     }),
   );
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { generateSessionPlan, listSwapCandidates, swapStep } from '../..';
-import { listBrokenConstraints } from '../../__tests__/listBrokenConstraints';
+import { listViolatedConstraints } from '../../__tests__/listViolatedConstraints';
 import { createRequest, generatePlans, parseSteps, requestArbitrary } from '../../__tests__/planFixtures';
 
 const PREMIUM_CONSTRAINTS = createRequest({ premiumActive: true, profile: { level: 'advanced' } });
@@ -25,7 +25,7 @@ test('a series of swaps breaks no hard constraint', () => {
       if (candidates.length > 0)
         steps = swapStep({ ...input, movementId: candidates[candidateChoice % candidates.length].id });
     }
-    expect(listBrokenConstraints(steps, request, request.profile.minutesPerDay * 60)).toEqual([]);
+    expect(listViolatedConstraints(steps, request, request.profile.minutesPerDay * 60)).toEqual([]);
   });
   fc.assert(property, { numRuns: 300 });
 });
