@@ -37,3 +37,9 @@ test('a direction mark keeps two Arabic-Indic numbers on their own sides of a se
   await renderInLocale('ar-EG');
   expect(screen.getByText(/Step ١ of [٠-٩]+ \u200E· ٢٠ min left/)).toBeOnTheScreen();
 });
+
+test('a direction mark keeps a range ascending', async () => {
+  await renderInLocale('ar-EG');
+  await pressControl('Programs', 'tab');
+  expect(screen.getByText(/٧ days .+ [٠-٩]+\u200E–[٠-٩]+ min/)).toBeOnTheScreen();
+});
