@@ -1,4 +1,4 @@
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import type { InboxMessage, WatchService } from '@/services/watch/WatchService';
 import type { Snapshot } from '@/types/snapshot';
 import type { PhoneRunMessage, WatchCompletion } from '@/types/watch';
@@ -52,7 +52,7 @@ export function createWatchCompletion(snapshot: Snapshot, completedAt: number): 
   if (!plan) return null;
   return {
     version: snapshot.version,
-    id: createId(),
+    id: createRecordId(),
     datasetId: snapshot.datasetId,
     planId: plan.id,
     title: plan.title,

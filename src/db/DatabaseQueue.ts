@@ -1,6 +1,6 @@
 import type { Database } from './Database';
 import { migrateDatabase } from './migrateDatabase';
-import { MIGRATIONS } from './migrations';
+import { SCHEMA_MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
 export type DatabaseTask<Result> = (database: Database) => Promise<Result>;
@@ -22,7 +22,7 @@ export async function openDatabaseQueue(openDatabase: () => Promise<Database>): 
   const database = await openDatabase();
   try {
     await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-    await migrateDatabase(database, MIGRATIONS);
+    await migrateDatabase(database, SCHEMA_MIGRATIONS);
   } catch (error) {
     await database.closeAsync();
     throw error;

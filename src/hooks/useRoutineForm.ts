@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { createRoutineForm, type RoutineFormErrors, validateRoutineForm } from '@/engines/routines';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import { MAX_ROUTINE_STEP_COUNT, type Routine, type RoutineDraft } from '@/types/routine';
 
 import { useRetryExpiry } from './useRetryExpiry';
 
 /** Holds the editor's draft of `routine`, or of a new routine. */
 export function useRoutineForm(routine: Routine | null) {
-  const [routineId] = useState(() => routine?.id ?? createId());
+  const [routineId] = useState(() => routine?.id ?? createRecordId());
   const [initialForm] = useState(() => createRoutineForm(routine ?? { name: '', steps: [] }));
   const [name, setName] = useState(initialForm.name);
   const [stepFields, updateStepFields] = useState(initialForm.stepFields);

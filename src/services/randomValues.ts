@@ -3,7 +3,7 @@ import { v4 } from 'uuid';
 
 const UUID_BYTE_COUNT = 16;
 
-export function createId(): string {
+export function createRecordId(): string {
   return v4({ random: getRandomBytes(UUID_BYTE_COUNT) });
 }
 

@@ -1,4 +1,4 @@
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import { type WatchLinkState, watchLinkStateSchema } from '@/types/watch';
 
 import { type KeyValueStore, readStoredValue, writeStoredValue } from './KeyValueStore';
@@ -19,7 +19,7 @@ export function ensureWatchLinkState(store: KeyValueStore): WatchLinkState {
 
 /** Starts a new `datasetId`, which invalidates every completion from an earlier snapshot. */
 export function resetWatchLinkState(store: KeyValueStore): WatchLinkState {
-  const state = { datasetId: createId(), acknowledgedCompletionIds: [] };
+  const state = { datasetId: createRecordId(), acknowledgedCompletionIds: [] };
   writeStoredValue(store, WATCH_LINK_KEY, state);
   return state;
 }

@@ -1,3 +1,4 @@
+/** Returns `min` when `min` exceeds `max`. */
 export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { QUESTIONS } from '@/components/preferences/questions';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { loadHistoryDetail, loadNewestHistoryEntries } from '@/usecases/progress/loadHistory';
 
 import { createPopulatedDevice } from '../populateDevice';
@@ -15,7 +15,7 @@ test.each([
   ['liked_styles = avoided_styles', { likedStyles: [] }],
 ])('a profile with %s is explained, and repaired from its valid answers', async (assignment, expectedChanges) => {
   const dependencies = await createPopulatedDevice();
-  const profile = await getProfile(dependencies.database);
+  const profile = await getStoredProfile(dependencies.database);
   await dependencies.database.execAsync(`UPDATE profiles SET ${assignment}`);
 
   await renderApp(dependencies);
@@ -24,7 +24,7 @@ test.each([
   for (let index = 0; index < QUESTIONS.length; index++) await pressControl('Continue');
 
   expect(screen.getByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
-  expect(await getProfile(dependencies.database)).toEqual({ ...profile, ...expectedChanges });
+  expect(await getStoredProfile(dependencies.database)).toEqual({ ...profile, ...expectedChanges });
 });
 
 test('a session whose run is corrupt opens, and can be deleted', async () => {

@@ -1,5 +1,5 @@
 import { findLogDateRange } from '@/db/repositories/historyRepository';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { findNewestWeightEntry } from '@/db/repositories/weightRepository';
 import { parseBackup } from '@/engines/backup';
 import { snapshotSchema } from '@/types/snapshot';
@@ -75,7 +75,7 @@ test('with any column outside the profile corrupt, every screen loads, no row is
 
 test('with any column of the profile corrupt, saving the answers leaves one row and keeps the other columns', async () => {
   const { database } = await createPopulatedDevice();
-  const profile = await getProfile(database);
+  const profile = await getStoredProfile(database);
   const [expectedRow] = (await dumpTables(database)).profiles;
 
   for (const columnName of Object.keys(expectedRow)) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { screen } from 'expo-router/testing-library';
 
-import { MIGRATIONS } from '@/db/migrations';
+import { SCHEMA_MIGRATIONS } from '@/db/migrations';
 
 import { dumpDeviceState } from '../deviceState';
 import { openTestDatabase } from '../openTestDatabase';
@@ -13,12 +13,12 @@ import { pressControl, renderApp } from '../renderApp';
 import { createTestServices } from '../testServices';
 import { silenceHandledFailures } from './faultInjection';
 
-const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = SCHEMA_MIGRATIONS.length;
 
 silenceHandledFailures();
 
 afterEach(() => {
-  MIGRATIONS.splice(SCHEMA_VERSION);
+  SCHEMA_MIGRATIONS.splice(SCHEMA_VERSION);
 });
 
 test('a failed open offers Retry, which opens Today', async () => {
@@ -33,7 +33,7 @@ test('a failed open offers Retry, which opens Today', async () => {
 test('a migration whose second statement throws changes nothing, and Retry migrates', async () => {
   const services = await createPopulatedDevice();
   const expectedState = await dumpDeviceState(services);
-  MIGRATIONS.push('ALTER TABLE logs ADD COLUMN note TEXT; DROP TABLE obsolete;');
+  SCHEMA_MIGRATIONS.push('ALTER TABLE logs ADD COLUMN note TEXT; DROP TABLE obsolete;');
 
   await renderApp(services);
   await pressControl('Retry');

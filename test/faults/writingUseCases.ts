@@ -1,4 +1,4 @@
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { listSwapCandidates } from '@/engines/plan';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
@@ -56,7 +56,7 @@ export async function loadTargets() {
   const dependencies = await createPopulatedDevice();
   const { today, coach, history, weightEntries } = await loadAllScreens(dependencies);
   const { id: planId, steps } = today.session.plan;
-  const constraints = { profile: await getProfile(dependencies.database), premiumActive: true };
+  const constraints = { profile: await getStoredProfile(dependencies.database), premiumActive: true };
   const [movement] = listSwapCandidates({ steps, stepIndex: 0, firstEditableIndex: 0, constraints });
   return {
     run: today.unfinishedRun,

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { loadCoachOverview } from '@/usecases/coach/loadCoachOverview';
 import { setCoachFilters } from '@/usecases/coach/setCoachFilters';
 import { setPlanSaved } from '@/usecases/coach/setPlanSaved';
@@ -117,7 +117,7 @@ test.each([
   await renderApp(dependencies);
   await pressControl(label);
   expect(screen.queryByText('Ready for a little more?')).toBeNull();
-  expect((await getProfile(dependencies.database)).level).toBe(expectedLevel);
+  expect((await getStoredProfile(dependencies.database)).level).toBe(expectedLevel);
 });
 
 test('the Undo of a removed session does not follow the user to another screen', async () => {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { readLevelOfferDismissedAt } from '@/storage/coachStorage';
 import { hasOfferedReminder, hasRequestedPermission } from '@/storage/reminderStorage';
 import { readSettings } from '@/storage/settingsStorage';
@@ -32,7 +32,7 @@ export async function loadUserFacts(dependencies) {
   const screens = await loadAllScreens(dependencies);
   return {
     backedUp: {
-      profile: await databaseQueue.read(getProfile),
+      profile: await databaseQueue.read(getStoredProfile),
       settings: readSettings(keyValueStore),
       totals: screens.progress.totals,
       milestones: screens.progress.milestones.filter(({ earned }) => earned).map(({ kind }) => kind),

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { openDatabaseQueue } from '@/db/DatabaseQueue';
-import { MIGRATIONS } from '@/db/migrations';
+import { SCHEMA_MIGRATIONS } from '@/db/migrations';
 import { BACKUP_VERSION, parseBackup } from '@/engines/backup';
 import { exportBackup } from '@/usecases/backup/exportBackup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
@@ -27,7 +27,7 @@ test('a fixture has the current schema version and backup version', () => {
     schema: readFileSync(paths.database).readUInt32BE(USER_VERSION_OFFSET),
     backup: readJsonFile(paths.backup).version,
   }));
-  expect(versions).toContainEqual({ schema: MIGRATIONS.length, backup: BACKUP_VERSION });
+  expect(versions).toContainEqual({ schema: SCHEMA_MIGRATIONS.length, backup: BACKUP_VERSION });
 });
 
 describe.each(APP_VERSIONS)('the data of version %s', (appVersion) => {

@@ -11,7 +11,7 @@ import { loadCorruptProfile } from '@/usecases/profile/loadCorruptProfile';
 import { ProfileRepairScreen } from './ProfileRepairScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-const DEFAULT_PREFERENCES: Preferences = {
+const PRESELECTED_PREFERENCES: Preferences = {
   goals: ['flexibility', 'core_strength'],
   minutesPerDay: 15,
   preferredDays: [1, 3, 5],
@@ -24,7 +24,7 @@ const DEFAULT_PREFERENCES: Preferences = {
 /** Saving the answers creates the profile, at which the root navigator replaces this screen with Today. */
 export function OnboardingScreen() {
   const [stage, setStage] = useState<'welcome' | 'safety' | 'questions'>('welcome');
-  const [draftPreferences, setDraftPreferences] = useState(DEFAULT_PREFERENCES);
+  const [draftPreferences, setDraftPreferences] = useState(PRESELECTED_PREFERENCES);
   const corruptProfile = useTask(loadCorruptProfile).data;
   const showWelcome = () => setStage('welcome');
   useBackButton(stage === 'safety' ? showWelcome : null);
@@ -34,7 +34,7 @@ export function OnboardingScreen() {
     setStage('safety');
   }
 
-  if (corruptProfile) return <ProfileRepairScreen preferences={{ ...DEFAULT_PREFERENCES, ...corruptProfile }} />;
+  if (corruptProfile) return <ProfileRepairScreen preferences={{ ...PRESELECTED_PREFERENCES, ...corruptProfile }} />;
   if (stage === 'welcome') return <WelcomeScreen onStart={() => setStage('safety')} />;
   if (stage === 'questions') {
     return <QuestionFlow initialPreferences={draftPreferences} onLeave={leaveQuestions} />;

@@ -8,6 +8,7 @@ import type { PlayerSheetName } from '@/hooks/player/usePlayerSheet';
 import { useCurrentStep } from '@/hooks/player/usePlayerState';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_CONTENT_WIDTHS, MEDIA_ASPECT_RATIO, SPACING } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { NextStepCard } from './NextStepCard';
 import { PlayerHeader } from './PlayerHeader';
@@ -31,7 +32,7 @@ export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetNam
   const contentHeight = height - insets.top - insets.bottom - HEADER_HEIGHT;
 
   function renderVideo(maxWidth: number, maxHeight: number) {
-    const videoWidth = Math.max(MIN_VIDEO_WIDTH, Math.min(maxWidth, maxHeight * MEDIA_ASPECT_RATIO));
+    const videoWidth = clamp(maxHeight * MEDIA_ASPECT_RATIO, MIN_VIDEO_WIDTH, maxWidth);
     return <PlayerVideo width={videoWidth} onOpenGuidance={() => onOpenSheet('guidance')} />;
   }
 

@@ -16,7 +16,7 @@ import { DaySheet } from './DaySheet';
 import { DoneCard } from './DoneCard';
 import { PoolTooSmallCard } from './PoolTooSmallCard';
 import { QuotaAndStreak } from './QuotaAndStreak';
-import { RestDayCard } from './RestDayCard';
+import { RestCard } from './RestCard';
 import { ResumeBanner } from './ResumeBanner';
 import { SessionCard } from './SessionCard';
 import { SessionGallery } from './SessionGallery';
@@ -63,5 +63,5 @@ function DayCard({ overview, onAskCoach }: { overview: TodayOverview; onAskCoach
     return <DoneCard overview={overview} onAskCoach={onAskCoach} />;
   }
   if (session.status === 'planned') return <SessionCard session={session} />;
-  return session.status === 'rest_day' ? <RestDayCard overview={overview} /> : <PoolTooSmallCard />;
+  return session.status === 'rest_day' ? <RestCard overview={overview} /> : <PoolTooSmallCard />;
 }

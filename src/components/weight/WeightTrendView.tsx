@@ -7,7 +7,7 @@ import { loadWeightTrend } from '@/usecases/weight/loadWeightTrend';
 import { formatDate } from '@/utils/format';
 
 import { formatWeightNumber } from './formatWeight';
-import { WeightChart } from './WeightChart';
+import { WeightTrendChart } from './WeightTrendChart';
 
 const DEFAULT_DAY_COUNT = 92;
 
@@ -26,7 +26,7 @@ export function WeightTrendView({ hasSeveralEntries }: { hasSeveralEntries: bool
     if (!trend) return null;
     return (
       <Column>
-        <WeightChart trend={trend} />
+        <WeightTrendChart trend={trend} />
         <Text variant="small" color="textSecondary">
           {hasSeveralEntries ? describeChange(trend) : 'Your trend line begins with your next entry.'}
         </Text>

@@ -1,7 +1,7 @@
 import { dumpTables } from '../../../test/dumpTables';
 import { completeSession, createTestDependencies } from '../../../test/testDependencies';
 import { migrateDatabase, NewerDatabaseError } from '../migrateDatabase';
-import { MIGRATIONS } from '../migrations';
+import { SCHEMA_MIGRATIONS } from '../migrations';
 
 const ADD_COLUMN_SQL = 'ALTER TABLE logs ADD COLUMN note TEXT;';
 
@@ -26,7 +26,7 @@ test('a migration whose second statement throws leaves the version, the schema a
   const database = await createDatabaseWithThreeLogs();
   const expectedState = await readState(database);
 
-  const migration = migrateDatabase(database, [...MIGRATIONS, `${ADD_COLUMN_SQL} DELETE FROM missing_table;`]);
+  const migration = migrateDatabase(database, [...SCHEMA_MIGRATIONS, `${ADD_COLUMN_SQL} DELETE FROM missing_table;`]);
 
   await expect(migration).rejects.toMatchObject({ message: 'no such table: missing_table' });
   expect(await readState(database)).toEqual(expectedState);
@@ -34,18 +34,20 @@ test('a migration whose second statement throws leaves the version, the schema a
 
 test('the launch after a failed migration migrates', async () => {
   const database = await createDatabaseWithThreeLogs();
-  await migrateDatabase(database, [...MIGRATIONS, `${ADD_COLUMN_SQL} DELETE FROM missing_table;`]).catch(() => {});
+  await migrateDatabase(database, [...SCHEMA_MIGRATIONS, `${ADD_COLUMN_SQL} DELETE FROM missing_table;`]).catch(
+    () => {},
+  );
 
-  await migrateDatabase(database, [...MIGRATIONS, ADD_COLUMN_SQL]);
+  await migrateDatabase(database, [...SCHEMA_MIGRATIONS, ADD_COLUMN_SQL]);
 
   expect(await database.getAllAsync('SELECT note FROM logs', [])).toHaveLength(3);
 });
 
 test('a database from a newer version is refused unchanged', async () => {
   const database = await createDatabaseWithThreeLogs();
-  await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  await database.execAsync(`PRAGMA user_version = ${SCHEMA_MIGRATIONS.length + 1}`);
   const expectedState = await readState(database);
 
-  await expect(migrateDatabase(database, MIGRATIONS)).rejects.toThrow(NewerDatabaseError);
+  await expect(migrateDatabase(database, SCHEMA_MIGRATIONS)).rejects.toThrow(NewerDatabaseError);
   expect(await readState(database)).toEqual(expectedState);
 });

@@ -9,7 +9,7 @@ import { favoriteTable } from './favoriteRepository';
 import { logTable } from './logRepository';
 import { milestoneTable } from './milestoneRepository';
 import { planTable } from './planRepository';
-import { getProfile, saveProfile } from './profileRepository';
+import { getStoredProfile, replaceProfile } from './profileRepository';
 import { reminderTable } from './reminderRepository';
 import { routineTable } from './routineRepository';
 import { runTable } from './runRepository';
@@ -25,7 +25,7 @@ export async function readBackupRecords(database: Database): Promise<BackupRecor
   const runIds = new Set(runs.map((run) => run.id));
 
   return {
-    profile: await getProfile(database),
+    profile: await getStoredProfile(database),
     schedules: await selectAll(scheduleTable),
     plans: await selectAll(planTable),
     runs,
@@ -53,7 +53,7 @@ export async function replaceBackupRecords(database: Database, records: BackupRe
   const reminders = records.reminders.map((reminder) => ({ ...reminder, notificationIds: [] }));
 
   await clearTables(database, [weightTable.name]);
-  await saveProfile(database, records.profile);
+  await replaceProfile(database, records.profile);
   await upsertRecords(database, scheduleTable, records.schedules);
   await upsertRecords(database, planTable, records.plans);
   await upsertRecords(database, runTable, records.runs);

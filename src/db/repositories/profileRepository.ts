@@ -19,14 +19,14 @@ export function findProfileFields(database: Database): Promise<Partial<Profile> 
   return selectValidFields(database, profileTable);
 }
 
-export async function getProfile(database: Database): Promise<Profile> {
+export async function getStoredProfile(database: Database): Promise<Profile> {
   const profile = await findProfile(database);
   if (!profile) throw new Error('The profiles table has no valid row');
   return profile;
 }
 
 /** Leaves one row, also when the stored row's id is corrupt. */
-export async function saveProfile(database: Database, profile: Profile): Promise<void> {
+export async function replaceProfile(database: Database, profile: Profile): Promise<void> {
   await upsertRecords(database, profileTable, [profile]);
   await database.runAsync('DELETE FROM profiles WHERE id IS NOT ?', [profile.id]);
 }

@@ -1,5 +1,5 @@
 import { WEIGHT_UNITS, type WeightUnit } from '@/types/settings';
-import { MAX_WEIGHT_KG, MIN_WEIGHT_KG, weightEntrySchema } from '@/types/weight';
+import { WEIGHT_RANGE_KG, weightEntrySchema } from '@/types/weight';
 import { normalizeNumberText } from '@/utils/normalizeNumberText';
 
 import { convertFromKg, convertToKg } from './units';
@@ -34,7 +34,7 @@ export function parseWeightKg(text: string, unit: WeightUnit, languageTag = 'en-
 
 /** The limits are rounded inward, so that both displayed values are accepted. */
 function describeRange(unit: WeightUnit, languageTag: string): string {
-  const minValue = Math.ceil(convertFromKg(MIN_WEIGHT_KG, unit) * 10) / 10;
-  const maxValue = Math.floor(convertFromKg(MAX_WEIGHT_KG, unit) * 10) / 10;
+  const minValue = Math.ceil(convertFromKg(WEIGHT_RANGE_KG.min, unit) * 10) / 10;
+  const maxValue = Math.floor(convertFromKg(WEIGHT_RANGE_KG.max, unit) * 10) / 10;
   return `between ${minValue.toLocaleString(languageTag)} and ${maxValue.toLocaleString(languageTag)} ${unit}`;
 }

@@ -41,7 +41,7 @@ export function createNotifeeReminderScheduler(keyValueStore: KeyValueStore): Re
       markPermissionRequested(keyValueStore);
       return getPermission();
     },
-    schedule: scheduleReminder,
+    schedule: scheduleNotifications,
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     cancel: (notificationIds) => notifee.cancelTriggerNotifications(notificationIds),
     cancelAll: () => notifee.cancelAllNotifications(),
@@ -50,7 +50,13 @@ export function createNotifeeReminderScheduler(keyValueStore: KeyValueStore): Re
   };
 }
 
-async function scheduleReminder({ reminderId, title, body, route, timestamps }: ReminderRequest): Promise<string[]> {
+async function scheduleNotifications({
+  reminderId,
+  title,
+  body,
+  route,
+  timestamps,
+}: ReminderRequest): Promise<string[]> {
   await notifee.createChannel(CHANNEL);
 
   const notificationIds: string[] = [];

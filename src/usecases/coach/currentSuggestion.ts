@@ -1,9 +1,9 @@
 import type { Database } from '@/db/Database';
 import { getRerollCount } from '@/db/repositories/coachRerollRepository';
 import { deletePlan, findNewestCoachPlan, savePlan } from '@/db/repositories/planRepository';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { type CoachContext, listCoachIdeas, type Suggestion, suggestSession } from '@/engines/coach';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import { readCoachFilters } from '@/storage/coachStorage';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 import { type CoachFilters, NO_COACH_FILTERS } from '@/types/coach';
@@ -35,7 +35,7 @@ export async function loadCoachScope(
   const { today, entitlement } = context;
   const filters = entitlement.premiumActive ? readCoachFilters(store, today) : NO_COACH_FILTERS;
   const coachContext = await loadCoachContext(database, context);
-  const profileKey = createProfileKey(await getProfile(database));
+  const profileKey = createProfileKey(await getStoredProfile(database));
   const historyKey = coachContext.weekSessions.map(({ date, feedback }) => [date, feedback]);
   const inputsKey = JSON.stringify([today, profileKey, entitlement.premiumActive, filters, historyKey]);
   return { database, coachContext, filters, inputsKey, rerollCount: await getRerollCount(database, today) };
@@ -58,7 +58,7 @@ export async function replaceSuggestion(scope: CoachScope, { ideaKey, draft }: S
 
   const plan: SessionPlan = {
     ...draft,
-    id: createId(),
+    id: createRecordId(),
     date,
     source: 'coach',
     variant: 'standard',

@@ -1,5 +1,5 @@
 import { listNewestFeedback } from '@/db/repositories/logRepository';
-import { findProfile, getProfile } from '@/db/repositories/profileRepository';
+import { findProfile, getStoredProfile } from '@/db/repositories/profileRepository';
 import { getOfferedLevel, LEVEL_OFFER_ANSWER_COUNT } from '@/engines/plan';
 import { readLevelOfferDismissedAt, writeLevelOfferDismissedAt } from '@/storage/coachStorage';
 import type { Level } from '@/types/movement';
@@ -18,7 +18,7 @@ export function loadLevelOffer(dependencies: Dependencies): Promise<Level | null
 }
 
 export async function acceptLevelOffer(dependencies: Dependencies, level: Level): Promise<void> {
-  const profile = await dependencies.databaseQueue.read(getProfile);
+  const profile = await dependencies.databaseQueue.read(getStoredProfile);
   await savePreferences(dependencies, { ...profile, level });
 }
 

@@ -1,6 +1,6 @@
 import type { Database } from '@/db/Database';
 import { deletePlan, findPlan, listDailyPlansFrom, savePlan } from '@/db/repositories/planRepository';
-import { findProfile, getProfile } from '@/db/repositories/profileRepository';
+import { findProfile, getStoredProfile } from '@/db/repositories/profileRepository';
 import { hasUnfinishedOrLoggedRun } from '@/db/repositories/runRepository';
 import {
   areStepsInPool,
@@ -54,7 +54,7 @@ export async function ensureDailyPlan(
   date: LocalDate,
 ): Promise<SessionPlan | null> {
   const id = getDailyPlanId(date);
-  const profile = await getProfile(database);
+  const profile = await getStoredProfile(database);
   const storedPlan = await findPlan(database, id);
   // After an abandoned run, Start makes a new run, whose plan must satisfy the current profile and entitlement.
   if (storedPlan && (isCurrent(storedPlan, profile, context) || (await hasUnfinishedOrLoggedRun(database, id)))) {

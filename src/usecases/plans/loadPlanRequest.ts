@@ -1,6 +1,6 @@
 import type { Database } from '@/db/Database';
 import { listLogsFrom, listNewestFeedback } from '@/db/repositories/logRepository';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { listRunsLoggedFrom } from '@/db/repositories/runRepository';
 import type { CoachSession } from '@/engines/coach';
 import type { PlanRequest, RecentSession } from '@/engines/plan';
@@ -24,7 +24,7 @@ export async function loadPlanRequest(
   context: RequestContext,
   date: LocalDate,
 ): Promise<PlanRequestWithHistory> {
-  const profile = await getProfile(database);
+  const profile = await getStoredProfile(database);
   return {
     profile,
     date,

@@ -1,5 +1,5 @@
 import { findPlan, savePlan } from '@/db/repositories/planRepository';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { swapStep } from '@/engines/plan';
 
 import { commitChange, type Dependencies, createRequestContext } from '../Dependencies';
@@ -23,7 +23,7 @@ export function swapPlanStep(
     if (!storedPlan) return 'unavailable';
 
     const plan = await applyPlanExclusions(database, context, storedPlan);
-    const constraints = { profile: await getProfile(database), premiumActive: context.entitlement.premiumActive };
+    const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
     const steps = swapStep({ steps: plan.steps, stepIndex, firstEditableIndex: 0, constraints, movementId });
     if (!steps) return 'unavailable';
     await savePlan(database, { ...plan, steps });

@@ -36,16 +36,16 @@ export async function enableReminder(
   time?: string,
 ): Promise<NotificationPermission> {
   const permission = await dependencies.reminderScheduler.requestPermission();
-  await updateReminder(dependencies, kind, (reminder) => ({ enabled: true, time: time ?? reminder.time }));
+  await applyReminderChanges(dependencies, kind, (reminder) => ({ enabled: true, time: time ?? reminder.time }));
   return permission;
 }
 
 export function disableReminder(dependencies: Dependencies, kind: ReminderKind): Promise<void> {
-  return updateReminder(dependencies, kind, () => ({ enabled: false }));
+  return applyReminderChanges(dependencies, kind, () => ({ enabled: false }));
 }
 
 export function setReminderTime(dependencies: Dependencies, kind: ReminderKind, time: string): Promise<void> {
-  return updateReminder(dependencies, kind, () => ({ time }));
+  return applyReminderChanges(dependencies, kind, () => ({ time }));
 }
 
 export function toggleReminderWeekday(
@@ -62,7 +62,7 @@ export function toggleReminderWeekday(
   });
 }
 
-function updateReminder(
+function applyReminderChanges(
   dependencies: Dependencies,
   kind: ReminderKind,
   getChanges: (reminder: Reminder) => Partial<Reminder>,

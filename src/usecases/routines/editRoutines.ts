@@ -1,6 +1,6 @@
 import { deleteRoutine, findRoutine, saveRoutine } from '@/db/repositories/routineRepository';
 import { createCopyName } from '@/engines/routines';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import type { RoutineDraft } from '@/types/routine';
 
 import { commitChange, type Dependencies } from '../Dependencies';
@@ -17,7 +17,7 @@ export function saveRoutineDraft(dependencies: Dependencies, routineId: string, 
 /** Saves `draft` as a new routine, and returns the name of that copy. */
 export async function saveRoutineCopy(dependencies: Dependencies, draft: RoutineDraft): Promise<string> {
   const name = createCopyName(draft.name);
-  await saveRoutineDraft(dependencies, createId(), { ...draft, name });
+  await saveRoutineDraft(dependencies, createRecordId(), { ...draft, name });
   return name;
 }
 

@@ -1,6 +1,6 @@
 import { findMovement } from '@/catalog';
 import type { Database } from '@/db/Database';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { replaceExcludedSteps } from '@/engines/plan';
 import { replaceRemainingSteps } from '@/engines/player';
 import type { SessionPlan } from '@/types/plan';
@@ -21,7 +21,7 @@ export async function applyExclusions(
   context: RequestContext,
   run: SessionRun,
 ): Promise<AdaptedRun> {
-  const constraints = { profile: await getProfile(database), premiumActive: context.entitlement.premiumActive };
+  const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
   const { steps, changes } =
     run.source === 'routine'
       ? dropUnknownSteps(run)
@@ -36,7 +36,7 @@ export async function applyPlanExclusions(
   context: RequestContext,
   plan: SessionPlan,
 ): Promise<SessionPlan> {
-  const constraints = { profile: await getProfile(database), premiumActive: context.entitlement.premiumActive };
+  const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
   return { ...plan, steps: replaceExcludedSteps({ steps: plan.steps, firstEditableIndex: 0, constraints }).steps };
 }
 

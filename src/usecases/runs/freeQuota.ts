@@ -1,5 +1,5 @@
 import type { Database } from '@/db/Database';
-import { getProfile } from '@/db/repositories/profileRepository';
+import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { listFreeRunDates } from '@/db/repositories/runRepository';
 import { countRemainingFreeRuns } from '@/engines/access';
 import { getNextPreferredDate } from '@/engines/schedule';
@@ -23,7 +23,7 @@ export async function loadNextSessionDate(
   context: RequestContext,
   afterDate = context.today,
 ): Promise<LocalDate> {
-  const { preferredDays } = await getProfile(database);
+  const { preferredDays } = await getStoredProfile(database);
   const isQuotaExhausted = (await loadRemainingFreeRuns(database, context)) === 0;
   const weekEnd = addDaysToDate(getWeekStart(context.today), DAYS_PER_WEEK - 1);
   return getNextPreferredDate(preferredDays, isQuotaExhausted ? weekEnd : afterDate);

@@ -7,7 +7,7 @@ import { findNewestWeightEntry } from '@/db/repositories/weightRepository';
 import { listSessionStyles } from '@/engines/plan';
 import { calculateActiveMinutes, listPlayedSteps } from '@/engines/player';
 import { calculateKcal, calculateStreakContaining, listReachedMilestones } from '@/engines/progress';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import type { WorkoutLog } from '@/types/log';
 import type { SessionRun } from '@/types/run';
 
@@ -40,7 +40,7 @@ export async function recordCompletedRun(
   const playedSteps = listPlayedSteps(run.steps);
   const weightEntry = await findNewestWeightEntry(database);
   const log = {
-    id: watchLog?.id ?? createId(),
+    id: watchLog?.id ?? createRecordId(),
     runId: run.id,
     date: watchLog?.date ?? run.lastOpenedDate,
     completedAt,
@@ -65,6 +65,6 @@ async function awardMilestones(database: Database, { now, today }: RequestContex
   const newKinds = listReachedMilestones(totals).filter((kind) => !earnedKinds.includes(kind));
   await saveMilestones(
     database,
-    newKinds.map((kind) => ({ id: createId(), kind, earnedAt: now, runId: log.runId })),
+    newKinds.map((kind) => ({ id: createRecordId(), kind, earnedAt: now, runId: log.runId })),
   );
 }

@@ -1,6 +1,6 @@
 import { saveRun } from '@/db/repositories/runRepository';
 import { createRunProgress } from '@/engines/player';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import type { PaywallReason } from '@/types/entitlement';
 import type { SessionRun } from '@/types/run';
 
@@ -52,7 +52,7 @@ function applyVariant(run: SessionRun, { variant, title, steps }: ResolvedPlan):
 function createRun(plan: ResolvedPlan, source: RunSource, { now, today, entitlement }: RequestContext): SessionRun {
   return {
     ...createRunProgress(plan.steps),
-    id: createId(),
+    id: createRecordId(),
     planId: plan.id,
     source: source.kind,
     variant: plan.variant,

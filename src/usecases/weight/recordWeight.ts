@@ -1,5 +1,5 @@
 import { deleteWeightEntry, saveWeightEntry } from '@/db/repositories/weightRepository';
-import { createId } from '@/services/randomValues';
+import { createRecordId } from '@/services/randomValues';
 import type { WeightEntry } from '@/types/weight';
 
 import { commitChange, createRequestContext, type Dependencies } from '../Dependencies';
@@ -7,7 +7,7 @@ import { commitChange, createRequestContext, type Dependencies } from '../Depend
 /** Adds an entry, or edits the entry `id`. Either replaces another entry of `date`. */
 export async function recordWeight(
   dependencies: Dependencies,
-  { id = createId(), date, valueKg }: Omit<WeightEntry, 'id'> & { id?: string },
+  { id = createRecordId(), date, valueKg }: Omit<WeightEntry, 'id'> & { id?: string },
 ): Promise<{ status: 'saved' | 'future_date' }> {
   if (date > createRequestContext(dependencies).today) return { status: 'future_date' };
 

@@ -16,7 +16,7 @@ const PLOT_INSET = 8;
 /** More points than this are drawn as a line alone. */
 const MAX_DOT_COUNT = 31;
 
-export function WeightChart({ trend }: { trend: WeightTrend }) {
+export function WeightTrendChart({ trend }: { trend: WeightTrend }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const { points, axisValues, startDate, endDate } = trend;

@@ -5,7 +5,7 @@ import type { TodayOverview } from '@/usecases/today/loadToday';
 
 import { describeNextSession } from './describeNextSession';
 
-export function RestDayCard({ overview }: { overview: TodayOverview }) {
+export function RestCard({ overview }: { overview: TodayOverview }) {
   const startSession = useStartRun();
   return (
     <HeroCard
