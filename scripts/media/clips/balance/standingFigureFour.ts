@@ -1,33 +1,34 @@
 import type { Clip } from '../../rig/format';
 
-/** The left leg is the standing leg. */
+/** The left leg is the standing leg. The right foot projects past the thigh, which distinguishes the clip from `tree`. */
 export const standingFigureFour: Clip = {
   id: 'standing-figure-four',
   base: {
-    pelvis: { pitch: 18, tilt: 23, turn: 47 },
-    lumbar: { flex: -5, bend: 8 },
-    thoracic: { flex: -6, bend: -9 },
-    neck: { flex: -9 },
-    leftArm: { flex: 22, abduct: 17, rotate: -62, elbow: 120, pronate: 35, wrist: 59, deviate: 9 },
-    rightArm: { flex: 20, abduct: 16, rotate: -59, elbow: 120, pronate: 35, wrist: 57, deviate: 10 },
-    leftLeg: { flex: 74, abduct: -6, knee: 74, ankle: 29, invert: -6 },
-    rightLeg: { flex: 116, abduct: 28, rotate: 60, knee: 129, ankle: 10 },
+    pelvis: { pitch: 38 },
+    lumbar: { flex: 2 },
+    thoracic: { flex: -6 },
+    neck: { flex: -20 },
+    arms: { flex: 42, abduct: 17, rotate: -60, elbow: 120, pronate: 35, wrist: 58, deviate: 9 },
+    leftLeg: { flex: 92, abduct: -9, knee: 88, ankle: 31, invert: -6 },
+    rightLeg: { flex: 122, abduct: 27, rotate: 68, knee: 126, ankle: 24 },
     contacts: ['leftSole'],
     selfContacts: [
       ['leftPalm', 'rightPalm'],
       ['leftFingertips', 'rightFingertips'],
+      [
+        { bone: ['right', 'shin'], offset: [-0.031, -0.28, 0] },
+        { bone: ['left', 'thigh'], offset: [0, -0.345, 0.057] },
+      ],
     ],
   },
-  camera: { azimuth: 90, elevation: 9 },
+  camera: { azimuth: 16, elevation: 11 },
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
     {
-      pelvis: { pitch: 17, tilt: 22 },
-      lumbar: { bend: 15 },
-      thoracic: { bend: -16 },
-      neck: { flex: -7 },
-      leftLeg: { flex: 66, knee: 65, ankle: 26 },
-      rightLeg: { flex: 112, abduct: 25, rotate: 56 },
+      pelvis: { pitch: 35 },
+      neck: { flex: -18 },
+      leftLeg: { flex: 87, knee: 81, ankle: 29 },
+      rightLeg: { flex: 116 },
       breath: 'inhaled',
       transitionSec: 3,
     },

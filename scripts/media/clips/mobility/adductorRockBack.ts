@@ -11,16 +11,16 @@ const legOut = extendPose(quadruped, {
 });
 const hipsBack: Pose = {
   pelvis: { pitch: 81, tilt: 0, turn: 1 },
-  leftArm: { flex: 110, pronate: 87, wrist: 55 },
-  rightArm: { flex: 111, pronate: 91, wrist: 54 },
-  leftLeg: { flex: 119, abduct: 59, rotate: 5, ankle: -57, invert: 39, toes: -1 },
-  rightLeg: { flex: 114, abduct: 6, knee: 124, ankle: -58, toes: -8 },
+  leftArm: { flex: 122, pronate: 87, wrist: 44 },
+  rightArm: { flex: 123, pronate: 91, wrist: 43 },
+  leftLeg: { flex: 138, abduct: 58, rotate: -5, ankle: -69, invert: 28, toes: -1 },
+  rightLeg: { flex: 128, abduct: 6, knee: 144, ankle: -58, toes: -8 },
 };
 
 export const adductorRockBack: Clip = {
   id: 'adductor-rock-back',
   base: legOut,
-  camera: { azimuth: 26, elevation: 18 },
+  camera: { azimuth: 44, elevation: 22 },
   posterSec: 2.4,
   keyframes: [
     { holdSec: 0.3, transitionSec: 2.1, breath: 'inhaled' },

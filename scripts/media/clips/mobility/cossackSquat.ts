@@ -28,7 +28,7 @@ const lowLeft: Pose = {
 export const cossackSquat: Clip = {
   id: 'cossack-squat',
   base: wideStance,
-  camera: { azimuth: 88, elevation: 9 },
+  camera: { azimuth: 64, elevation: 12 },
   posterSec: 2.1,
   keyframes: [
     { transitionSec: 1, breath: 'exhaled' },

@@ -28,16 +28,21 @@ const hipsBack: Pose = {
   arms: { flex: -38, pronate: -30 },
   legs: { flex: 33, rotate: 6, ankle: -2 },
 };
+const hipsRight = mirrorTurnedPose(hipsForward, hipsLeft);
 
 export const hipCircles: Clip = {
   id: 'hip-circles',
   base: hipsForward,
   camera: { azimuth: 72, elevation: 9 },
-  posterSec: 1.2,
+  posterSec: 1.5,
   keyframes: [
-    { transitionSec: 1.2, breath: 'inhaled' },
-    { ...hipsLeft, transitionSec: 1.2 },
-    { ...hipsBack, transitionSec: 1.2, breath: 'exhaled' },
-    { ...mirrorTurnedPose(hipsForward, hipsLeft), transitionSec: 1.2 },
+    { holdSec: 0.1, transitionSec: 1.4, breath: 'inhaled' },
+    { ...hipsLeft, transitionSec: 1 },
+    { ...hipsBack, transitionSec: 1, breath: 'exhaled' },
+    { ...hipsRight, transitionSec: 1.4 },
+    { holdSec: 0.1, transitionSec: 1.4, breath: 'inhaled' },
+    { ...hipsRight, transitionSec: 1 },
+    { ...hipsBack, transitionSec: 1, breath: 'exhaled' },
+    { ...hipsLeft, transitionSec: 1.4 },
   ],
 };

@@ -6,16 +6,16 @@ const halfKneeling = extendPose(standingHandsOnHips, {
   pelvis: { pitch: -4 },
   lumbar: { flex: 4 },
   arms: { pronate: -29, wrist: 30 },
-  leftLeg: { flex: -11, rotate: 0, knee: 84, ankle: -59, toes: -6 },
-  rightLeg: { flex: 88, rotate: 0, knee: 85, ankle: -8 },
+  leftLeg: { flex: -23, rotate: 0, knee: 72, ankle: -59, toes: -6 },
+  rightLeg: { flex: 89, rotate: 0, knee: 81, ankle: -12 },
   contacts: ['leftKnee', 'leftInstep', 'rightSole'],
 });
 const shiftedForward: Pose = {
   pelvis: { pitch: -8 },
   lumbar: { flex: 7 },
   arms: { flex: -35, elbow: 97 },
-  leftLeg: { flex: -25, knee: 73 },
-  rightLeg: { knee: 98, ankle: 2 },
+  leftLeg: { flex: -33, knee: 65 },
+  rightLeg: { knee: 92, ankle: -5 },
 };
 
 export const hipFlexorStretch: Clip = {

@@ -1,46 +1,48 @@
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
+import { mirrorPose } from '../../rig/mirror';
 import { sideLying } from '../basePoses';
 
-const arched = extendPose(sideLying, {
+const arched = extendPose(mirrorPose(sideLying, {}), {
   pelvis: { pitch: 60 },
-  lumbar: { bend: -12 },
-  thoracic: { bend: -16 },
-  neck: { bend: -8, twist: 0 },
-  leftArm: { flex: 0, abduct: 158, rotate: 80, elbow: 16, pronate: -70, wrist: 0, fingers: 8 },
-  rightArm: { flex: -3, abduct: 96, rotate: 74, pronate: 77, wrist: 78, fingers: 2, shrug: 0 },
+  lumbar: { bend: 12 },
+  thoracic: { bend: 16 },
+  neck: { bend: 8, twist: 0 },
+  leftArm: { flex: -3, abduct: 96, rotate: 74, pronate: 77, wrist: 78, fingers: 2, shrug: 0 },
+  rightArm: { flex: 0, abduct: 158, rotate: 80, elbow: 16, pronate: -70, wrist: 0, fingers: 8 },
   legs: { flex: 0, knee: 0 },
-  leftLeg: { abduct: -10, ankle: -1, invert: -9 },
-  rightLeg: { abduct: 3, ankle: 2, invert: 19 },
-  contacts: ['rightPalm', 'rightFootEdge'],
-  selfContacts: [['leftInnerHeel', 'rightInnerHeel']],
+  leftLeg: { abduct: 3, ankle: 2, invert: 19 },
+  rightLeg: { abduct: -10, ankle: -1, invert: -9 },
+  contacts: ['leftPalm', 'leftFootEdge'],
+  selfContacts: [['rightInnerHeel', 'leftInnerHeel']],
 });
 const seatedOnHip: Pose = {
   pelvis: { pitch: 58 },
-  lumbar: { flex: 4, bend: 20 },
-  thoracic: { bend: 12 },
-  neck: { bend: 8 },
-  leftArm: { flex: 12, abduct: 40, rotate: 20, elbow: 8, pronate: -20 },
-  rightArm: { flex: 13, abduct: 64, rotate: 71, pronate: 83, wrist: 46 },
-  leftLeg: { flex: 81, abduct: 16, rotate: -5, knee: 125, ankle: -15 },
-  rightLeg: { flex: 82, abduct: -25, rotate: 15, knee: 116, ankle: -12 },
-  contacts: ['rightPalm', 'rightFootEdge', 'rightHip'],
+  lumbar: { flex: 4, bend: -20 },
+  thoracic: { bend: -12 },
+  neck: { bend: -8 },
+  leftArm: { flex: 13, abduct: 64, rotate: 71, pronate: 83, wrist: 46 },
+  rightArm: { flex: 12, abduct: 40, rotate: 20, elbow: 8, pronate: -20 },
+  leftLeg: { flex: 82, abduct: -25, rotate: 15, knee: 116, ankle: -12 },
+  rightLeg: { flex: 81, abduct: 16, rotate: -5, knee: 125, ankle: -15 },
+  contacts: ['leftPalm', 'leftFootEdge', 'leftHip'],
 };
 const rising: Pose = {
   pelvis: { pitch: 55 },
-  lumbar: { bend: 2 },
+  lumbar: { bend: -2 },
   thoracic: { bend: 0 },
   neck: { bend: 0 },
-  leftArm: { abduct: 92, rotate: 60, elbow: 8 },
-  rightArm: { flex: 0, abduct: 62, pronate: 80 },
-  leftLeg: { flex: 36, abduct: 8, rotate: 6, knee: 71 },
-  rightLeg: { flex: 34, abduct: -18, rotate: -9, knee: 62 },
+  leftArm: { flex: 0, abduct: 62, pronate: 80 },
+  rightArm: { abduct: 92, rotate: 60, elbow: 8 },
+  leftLeg: { flex: 34, abduct: -18, rotate: -9, knee: 62 },
+  rightLeg: { flex: 36, abduct: 8, rotate: 6, knee: 71 },
 };
 
+/** The left side is underneath, because the supporting side is the working side. */
 export const sideBend: Clip = {
   id: 'side-bend',
   base: arched,
-  camera: { azimuth: 88, elevation: 10 },
+  camera: { azimuth: -88, elevation: 10 },
   posterSec: 3.5,
   keyframes: [
     { ...seatedOnHip, breath: 'exhaled', holdSec: 0.5, transitionSec: 1 },

@@ -1,43 +1,30 @@
 import { extendPose } from '../../rig/channels';
 import type { Clip, Pose } from '../../rig/format';
-import { mirrorPose } from '../../rig/mirror';
 import { quadruped } from '../basePoses';
 
-const roundBack = extendPose(quadruped, {
-  pelvis: { pitch: 46 },
-  lumbar: { flex: 30 },
+const kneesIn = extendPose(quadruped, {
+  pelvis: { pitch: 62 },
+  lumbar: { flex: 32 },
   thoracic: { flex: 28 },
-  neck: { flex: 18 },
-  arms: { flex: 107, wrist: 81, protract: 8 },
-  legs: { flex: 46, toes: -5 },
+  neck: { flex: 8 },
+  arms: { flex: 158, wrist: 51, protract: 8 },
+  legs: { flex: 96, knee: 120, ankle: 22, toes: 64 },
+  contacts: ['palms', 'toes'],
 });
-const leftKneeBack: Pose = {
-  pelvis: { pitch: 49 },
-  lumbar: { flex: 26 },
-  leftLeg: { flex: 14, knee: 72, ankle: -50 },
-  rightLeg: { flex: 50, ankle: -59 },
-  contacts: ['palms', 'rightKnee', 'rightInstep'],
+const kneesOut: Pose = {
+  pelvis: { pitch: 59 },
+  lumbar: { flex: 30 },
+  arms: { flex: 118, wrist: 86 },
+  legs: { flex: 40, knee: 65, ankle: 27, toes: 58 },
 };
-const leftKneeIn: Pose = {
-  neck: { flex: 26 },
-  leftLeg: { flex: 112, knee: 146, ankle: -62 },
-  rightLeg: { ankle: -59 },
-  contacts: ['palms', 'rightKnee', 'rightInstep'],
-};
-const rightKneeBack = mirrorPose(roundBack, leftKneeBack);
-const rightKneeIn = mirrorPose(roundBack, leftKneeIn);
 
+/** A mat has no carriage, so the feet are pinned and the trunk travels as the hips and knees extend. */
 export const kneeStretches: Clip = {
   id: 'knee-stretches',
-  base: roundBack,
-  camera: { azimuth: 80, elevation: 11 },
-  posterSec: 2.27,
+  base: kneesIn,
+  camera: { azimuth: 84, elevation: 8 },
   keyframes: [
-    { holdSec: 0.1, transitionSec: 0.9 },
-    { ...leftKneeBack, breath: 'inhaled', holdSec: 0.1, transitionSec: 1 },
-    { ...leftKneeIn, breath: 'exhaled', holdSec: 0.35, transitionSec: 0.85 },
-    { holdSec: 0.1, transitionSec: 0.9 },
-    { ...rightKneeBack, breath: 'inhaled', holdSec: 0.1, transitionSec: 1 },
-    { ...rightKneeIn, breath: 'exhaled', holdSec: 0.35, transitionSec: 0.85 },
+    { breath: 'exhaled', holdSec: 0.5, transitionSec: 1.9 },
+    { ...kneesOut, breath: 'inhaled', holdSec: 0.2, transitionSec: 1.4 },
   ],
 };

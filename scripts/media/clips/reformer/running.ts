@@ -1,30 +1,25 @@
 import { extendPose } from '../../rig/channels';
-import type { Clip, Pose } from '../../rig/format';
+import type { Clip } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
 import { legsVertical } from '../pilates/poses';
 
-const legsRaised = extendPose(legsVertical, {
-  legs: { flex: 74, abduct: -1, rotate: 0, knee: 3, ankle: -35, toes: 0 },
+/** One knee is always bent, which distinguishes the clip from `ankle-pumps`. */
+const leftHeelPress = extendPose(legsVertical, {
+  legs: { abduct: 0, rotate: 0 },
+  leftLeg: { flex: 62, knee: 2, ankle: 22, toes: 0 },
+  rightLeg: { flex: 114, knee: 92, ankle: -48, toes: -10 },
 });
-const leftHeelPress: Pose = {
-  leftLeg: { flex: 73, knee: 0, ankle: 22 },
-  rightLeg: { flex: 104, knee: 68, ankle: -48, toes: -10 },
-};
-const rightHeelPress = mirrorPose(legsRaised, leftHeelPress);
+const rightHeelPress = mirrorPose(legsVertical, leftHeelPress);
 
 export const running: Clip = {
   id: 'running',
-  base: legsRaised,
-  camera: { azimuth: 70, elevation: 12 },
-  posterSec: 1.3,
+  base: legsVertical,
+  camera: { azimuth: 80, elevation: 12 },
+  posterSec: 1.2,
   keyframes: [
-    { ...leftHeelPress, breath: 'exhaled', holdSec: 0.1, transitionSec: 0.55 },
-    { transitionSec: 0.6 },
-    { ...rightHeelPress, holdSec: 0.1, transitionSec: 0.55 },
-    { transitionSec: 0.6 },
-    { ...leftHeelPress, breath: 'inhaled', holdSec: 0.1, transitionSec: 0.55 },
-    { transitionSec: 0.6 },
-    { ...rightHeelPress, holdSec: 0.1, transitionSec: 0.55 },
-    { transitionSec: 0.6 },
+    { ...leftHeelPress, breath: 'exhaled', holdSec: 0.1, transitionSec: 1.1 },
+    { ...rightHeelPress, holdSec: 0.1, transitionSec: 1.1 },
+    { ...leftHeelPress, breath: 'inhaled', holdSec: 0.1, transitionSec: 1.1 },
+    { ...rightHeelPress, holdSec: 0.1, transitionSec: 1.1 },
   ],
 };

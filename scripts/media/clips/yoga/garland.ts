@@ -3,12 +3,12 @@ import type { Clip } from '../../rig/format';
 export const garland: Clip = {
   id: 'garland',
   base: {
-    pelvis: { tilt: 4, turn: 90 },
+    pelvis: { tilt: 17, turn: 90 },
     lumbar: { flex: 16 },
-    thoracic: { flex: 13 },
-    neck: { flex: -33 },
+    thoracic: { flex: 4 },
+    neck: { flex: -34 },
     arms: {
-      flex: 25,
+      flex: 48,
       abduct: 17,
       rotate: -59,
       elbow: 115,
@@ -18,7 +18,7 @@ export const garland: Clip = {
       shrug: -3,
       protract: -5,
     },
-    legs: { flex: 121, abduct: 36, rotate: -29, knee: 153, ankle: 41, invert: 11 },
+    legs: { flex: 136, abduct: 40, rotate: -29, knee: 153, ankle: 41, invert: 7 },
     contacts: ['soles'],
     selfContacts: [
       ['leftPalm', 'rightPalm'],
@@ -28,6 +28,6 @@ export const garland: Clip = {
   camera: { azimuth: 76, elevation: 9 },
   keyframes: [
     { breath: 'exhaled', transitionSec: 3 },
-    { pelvis: { tilt: 3 }, neck: { flex: -30 }, breath: 'inhaled', transitionSec: 3 },
+    { pelvis: { tilt: 16 }, neck: { flex: -30 }, breath: 'inhaled', transitionSec: 3 },
   ],
 };

@@ -1,5 +1,18 @@
-import type { Clip } from '../../rig/format';
+import type { Clip, Pose } from '../../rig/format';
 
+const palmsOverhead: Pose = {
+  pelvis: { tilt: 3 },
+  lumbar: { flex: -2 },
+  thoracic: { flex: -10 },
+  neck: { flex: -22 },
+  arms: { flex: -16, abduct: 178, rotate: 89, elbow: 38, pronate: -90, wrist: 32, fingers: 0 },
+  selfContacts: [
+    ['leftPalm', 'rightPalm'],
+    ['leftFingertips', 'rightFingertips'],
+  ],
+};
+
+/** The joined palms and the hold distinguish the clip from `arm-circles`. */
 export const upwardSalute: Clip = {
   id: 'upward-salute',
   base: {
@@ -8,19 +21,12 @@ export const upwardSalute: Clip = {
     legs: { rotate: 4, ankle: 3 },
     contacts: ['soles'],
   },
-  camera: { azimuth: 76, elevation: 8 },
-  posterSec: 3.2,
+  camera: { azimuth: 80, elevation: 8 },
+  posterSec: 3.6,
   keyframes: [
-    { breath: 'exhaled', holdSec: 0.4, transitionSec: 2.6 },
-    {
-      pelvis: { tilt: 3 },
-      lumbar: { flex: -2 },
-      thoracic: { flex: -10 },
-      neck: { flex: -20 },
-      arms: { flex: -16, abduct: 172, rotate: 88, elbow: 3, pronate: -88, fingers: 3 },
-      breath: 'inhaled',
-      holdSec: 0.8,
-      transitionSec: 2.6,
-    },
+    { breath: 'exhaled', holdSec: 0.3, transitionSec: 2.4 },
+    { ...palmsOverhead, breath: 'inhaled', holdSec: 0.1, transitionSec: 2 },
+    { ...palmsOverhead, breath: 'exhaled', holdSec: 0.1, transitionSec: 2 },
+    { ...palmsOverhead, breath: 'inhaled', holdSec: 0.1, transitionSec: 2.4 },
   ],
 };

@@ -12,7 +12,7 @@ export const FLOOR_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'quadruped',
     unilateral: true,
-    loadedAreas: ['wrists', 'knees'],
+    loadedAreas: ['wrists', 'knees', 'shoulders'],
     intensity: 3,
     defaultSec: 35,
     metPerMin: 2.8,

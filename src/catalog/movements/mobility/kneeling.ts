@@ -26,7 +26,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
     ],
     cues: [
       'Tuck under and glide a little forward.',
-      'Tuck your tailbone first.',
+      'Keep your tailbone tucked.',
       'Squeeze the glute of the kneeling leg.',
       'A small shift is enough.',
     ],

@@ -88,7 +88,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
       'Stand with your feet shoulder-width apart, knees soft and hands on your hips.',
       'Inhale as you glide your hips to one side and around to the front.',
       'Exhale as you carry them to the other side and around to the back.',
-      'Keep your head over your feet, and change direction halfway through.',
+      'Keep your head over your feet, and change direction after each circle.',
     ],
     cues: ['Draw a smooth circle with your hips.', 'Keep your head quiet and centered.', 'Let your knees stay soft.'],
     commonMistakes: [

@@ -43,7 +43,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'prone',
     unilateral: false,
-    loadedAreas: [],
+    loadedAreas: ['neck'],
     intensity: 3,
     defaultSec: 40,
     metPerMin: 2.8,
@@ -53,8 +53,8 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Lie face down with your legs together and your arms by your sides, palms up.',
       'Exhale, draw your belly in and hover your head, chest and arms, turning your palms toward your thighs.',
-      'Inhale and reach your fingers toward your heels. Your feet stay on the mat.',
-      'Exhale and lower with control.',
+      'Pause and reach your fingers toward your heels. Your feet stay on the mat.',
+      'Inhale and lower with control.',
     ],
     cues: [
       'Float your chest and arms just off the mat.',
@@ -79,7 +79,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'prone',
     unilateral: false,
-    loadedAreas: ['wrists', 'lower_back'],
+    loadedAreas: ['wrists', 'lower_back', 'shoulders'],
     intensity: 3,
     defaultSec: 45,
     metPerMin: 2.8,

@@ -12,7 +12,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     phases: ['warm_up', 'main', 'cool_down'],
     position: 'seated',
     unilateral: false,
-    loadedAreas: [],
+    loadedAreas: ['lower_back'],
     intensity: 1,
     defaultSec: 45,
     metPerMin: 1.8,
@@ -87,8 +87,8 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Sit tall with your knees bent, your feet flat and your arms forward at shoulder height.',
       'Exhale, tuck your tailbone and roll halfway back, making a C with your spine.',
-      'Inhale and hold the curve.',
-      'Exhale to curl forward over your hips, then sit tall again.',
+      'Pause and hold the curve.',
+      'Inhale to curl forward over your hips, then sit tall again.',
     ],
     cues: [
       'Roll halfway back, then come up tall.',
@@ -190,7 +190,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Sit with your knees open and your feet together. Reach between your legs, hold under your calves and lift your feet.',
       'Balance with a round back and clap your feet together three times.',
-      'Inhale and roll back to your shoulder blades.',
+      'Inhale and roll back no farther than your shoulder blades.',
       'Exhale, roll up to your balance and clap again.',
     ],
     cues: [
@@ -224,7 +224,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Sit, hold your calves and lift your legs into a V.',
     instructions: [
       'Balance just behind your sitting bones, hold your calves or ankles and straighten your legs into a narrow V.',
-      'Inhale, tuck your tailbone and roll back to your shoulder blades.',
+      'Inhale, tuck your tailbone and roll back to your shoulder blades, never onto your neck.',
       'Exhale and roll up, keeping your arms and legs long.',
       'Lift your chest and pause in the balance.',
     ],

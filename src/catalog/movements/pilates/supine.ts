@@ -53,8 +53,8 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Lie on your back with your knees bent, your feet hip-width apart and your palms down beside you.',
       'Exhale, press into your feet and lift your hips until they line up with your shoulders and knees.',
-      'Inhale at the top, with your weight on your shoulder blades.',
-      'Exhale and lower slowly, from your upper back to your tailbone.',
+      'Pause at the top, with your weight on your shoulder blades.',
+      'Inhale and lower slowly, from your upper back to your tailbone.',
     ],
     cues: [
       'Lift your hips, then lower them slowly.',

@@ -22,8 +22,8 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
     instructions: [
       'Lie on your back with your knees bent and your feet flat. Cradle your head in your hands, elbows wide.',
       'Exhale, nod your chin slightly and curl up until your shoulder blades leave the mat.',
-      'Inhale at the top, looking toward your knees.',
-      'Exhale and lower slowly, keeping your pelvis still.',
+      'Pause at the top, looking toward your knees.',
+      'Inhale and lower slowly, keeping your pelvis still.',
     ],
     cues: [
       'Exhale to curl up, then lower slowly.',
@@ -87,7 +87,7 @@ export const SUPINE_CURL_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'supine',
     unilateral: false,
-    loadedAreas: ['neck'],
+    loadedAreas: ['neck', 'lower_back'],
     intensity: 3,
     defaultSec: 40,
     metPerMin: 2.8,

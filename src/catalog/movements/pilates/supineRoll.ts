@@ -52,7 +52,7 @@ export const SUPINE_ROLL_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Lie on your back, legs long, hands behind your head.',
     instructions: [
       'Lie on your back with your legs hip-width apart, your feet flexed and your hands behind your head.',
-      'Inhale to curl your head up, then exhale and roll all the way over your legs.',
+      'Inhale to curl your head up without pulling on it, then exhale and roll all the way over your legs.',
       'Inhale, stack your spine tall and lean back a little in one piece.',
       'Exhale, tuck your tailbone and roll down to the mat.',
     ],

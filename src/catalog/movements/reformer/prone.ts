@@ -12,7 +12,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'prone',
     unilateral: false,
-    loadedAreas: ['lower_back'],
+    loadedAreas: ['lower_back', 'neck'],
     intensity: 3,
     defaultSec: 40,
     metPerMin: 2.8,

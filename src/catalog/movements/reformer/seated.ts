@@ -110,7 +110,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     phases: ['warm_up', 'main', 'cool_down'],
     position: 'seated',
     unilateral: false,
-    loadedAreas: [],
+    loadedAreas: ['shoulders'],
     intensity: 2,
     defaultSec: 45,
     metPerMin: 1.8,

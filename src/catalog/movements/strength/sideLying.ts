@@ -51,9 +51,9 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'A still hold on one forearm and the edges of the feet. It strengthens the sides of the waist and the shoulder.',
     setupCue: 'Lie on your side, propped on your forearm.',
     instructions: [
-      'Lie on your right side with that elbow under your shoulder and your left leg stacked on top.',
+      'Lie on your left side with that elbow under your shoulder and your right leg stacked on top.',
       'Exhale and lift your hips until your body is one line from head to feet.',
-      'Reach your left arm toward the ceiling.',
+      'Reach your right arm toward the ceiling.',
       'Hold and breathe evenly, with your chest facing forward.',
     ],
     cues: ['Lift your lower waist away from the mat.', 'Press down through your forearm.', 'Reach your top hand high.'],

@@ -145,7 +145,7 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'supine',
     unilateral: false,
-    loadedAreas: ['neck', 'lower_back'],
+    loadedAreas: ['neck', 'lower_back', 'shoulders'],
     intensity: 5,
     defaultSec: 30,
     metPerMin: 3.8,

@@ -42,7 +42,7 @@ export const KNEELING_MOVEMENTS: MovementDefinition[] = [
     phases: ['warm_up', 'main'],
     position: 'kneeling',
     unilateral: true,
-    loadedAreas: ['knees'],
+    loadedAreas: ['knees', 'shoulders'],
     intensity: 2,
     defaultSec: 35,
     metPerMin: 2.3,

@@ -123,7 +123,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
     phases: ['main'],
     position: 'standing',
     unilateral: true,
-    loadedAreas: ['knees', 'lower_back'],
+    loadedAreas: ['knees', 'lower_back', 'shoulders'],
     intensity: 3,
     defaultSec: 30,
     metPerMin: 2.8,
@@ -131,7 +131,7 @@ export const LUNGE_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Take a wide stance, front knee bent and arms out.',
     instructions: [
       'Start in Warrior II, with your feet wide, your left foot turned out and that knee bent.',
-      'Rest your right hand lightly on your back thigh.',
+      'Rest your right hand lightly on your back thigh, above the knee.',
       'Inhale, sweep your left arm up and arc it back over your head.',
       'Keep your front knee bent as you exhale, and breathe into your left ribs.',
     ],

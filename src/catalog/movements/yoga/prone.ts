@@ -48,7 +48,7 @@ export const PRONE_MOVEMENTS: MovementDefinition[] = [
     phases: ['warm_up', 'main', 'cool_down'],
     position: 'prone',
     unilateral: false,
-    loadedAreas: ['lower_back'],
+    loadedAreas: ['lower_back', 'shoulders'],
     intensity: 1,
     defaultSec: 45,
     metPerMin: 2.3,

@@ -12,7 +12,7 @@ export const SEATED_MOVEMENTS: MovementDefinition[] = [
     phases: ['warm_up', 'main', 'cool_down'],
     position: 'seated',
     unilateral: false,
-    loadedAreas: [],
+    loadedAreas: ['knees'],
     intensity: 1,
     defaultSec: 50,
     metPerMin: 2.3,
