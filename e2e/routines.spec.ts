@@ -94,3 +94,15 @@ test('at 200% text on a small phone, the Player shows the longest name and "5:00
     expect(await element.evaluate((node) => node.scrollWidth <= node.clientWidth)).toBe(true);
   }
 });
+
+test('a notice leaves the buttons of a sheet uncovered', async ({ app }) => {
+  await app.launchOnboarded();
+  await draftRoutine(app, 'Evening', ['Cobra']);
+  await app.pressButton('Save');
+  await app.pressButton('Edit Evening');
+  await app.pressButton('Duplicate routine');
+  await app.pressButton('Delete routine');
+  const noticeBox = await app.page.getByRole('dialog').getByRole('alert').boundingBox();
+  const buttonBox = await app.getButton('Delete').boundingBox();
+  expect(noticeBox.y + noticeBox.height).toBeLessThan(buttonBox.y);
+});

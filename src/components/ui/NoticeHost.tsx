@@ -13,13 +13,14 @@ import { Touchable } from './Touchable';
 const BOTTOM_OFFSET = BUTTON_HEIGHT + SPACING.lg;
 
 /** Shows the current notice over its parent. The root layout and every sheet have one. */
-export function NoticeHost() {
+export function NoticeHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { notice, dismissNotice } = useHostedNotice();
   if (!notice) return null;
 
   const { message, action } = notice;
+  const position = edge === 'top' ? { top: insets.top + SPACING.md } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function pressAction() {
     dismissNotice();
@@ -27,7 +28,7 @@ export function NoticeHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.host, position]}>
       <Row role="alert" gap="xs" style={[styles.notice, { backgroundColor: colors.primary }]}>
         <Column fill gap="none" align="flex-start">
           <Text variant="small" color="onPrimary" style={action && styles.messageAboveAction}>

@@ -55,7 +55,8 @@ export function Sheet({ visible, ...props }: SheetProps) {
     >
       <GestureHandlerRootView>
         <SheetPanel {...props} />
-        <NoticeHost />
+        {/* At the bottom, a notice would cover the sheet's buttons. */}
+        <NoticeHost edge="top" />
       </GestureHandlerRootView>
     </Modal>
   );
