@@ -3,6 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { servePreview } from '../../scripts/servePreview';
 
+/** The web builds of expo-video and expo-audio drop the promise of play(), which a quick pause or a failed load rejects. */
+const PLAY_REJECTION_PATTERN = /^The play\(\) request was interrupted|no supported source/;
+
 /** Every browser test also fails on an uncaught error, and on a request to another origin. */
 export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string }>({
   previewUrl: [
@@ -21,8 +24,7 @@ export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string }>(
     const uncaughtErrors = [];
     const externalUrls = [];
     page.on('pageerror', (error) => {
-      // The web builds of expo-video and expo-audio drop the promise of play(), which a quick pause() rejects.
-      if (!error.message.startsWith('The play() request was interrupted')) uncaughtErrors.push(error.message);
+      if (!PLAY_REJECTION_PATTERN.test(error.message)) uncaughtErrors.push(error.message);
     });
     page.context().on('request', (request) => {
       const { protocol, origin } = new URL(request.url());

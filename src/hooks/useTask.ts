@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import type { Unsubscribe } from '@/types/common';
 import type { Dependencies } from '@/usecases/Dependencies';
 import { logFailure } from '@/utils/logFailure';
 
@@ -11,15 +12,19 @@ export type TaskState<Data> =
   | { status: 'ready'; data: Data };
 
 /**
- * Runs `task` on mount, and again when `task` or `rerunKey` changes. The last result stays while the next one loads.
- * `task` must be stable: a module-level function, or the result of useCallback.
+ * Runs `task` on mount, when it changes, and each time that `subscribe` calls its listener. The last result stays while the
+ * next one loads. Both arguments must be stable: module-level functions, or results of useCallback.
  */
-export function useTask<Data>(task: (dependencies: Dependencies) => Promise<Data>, rerunKey?: number): TaskState<Data> {
+export function useTask<Data>(
+  task: (dependencies: Dependencies) => Promise<Data>,
+  subscribe?: (listener: () => Promise<void>) => Unsubscribe,
+): TaskState<Data> {
   const dependencies = useDependencies();
   const [state, setState] = useState<TaskState<Data>>({ status: 'loading' });
 
   useEffect(() => {
     let isCurrent = true;
+    let lastRun = Promise.resolve();
 
     async function runTask() {
       try {
@@ -28,15 +33,23 @@ export function useTask<Data>(task: (dependencies: Dependencies) => Promise<Data
       } catch (error) {
         if (!isCurrent) return;
         logFailure(`Task ${task.name}`, error);
-        setState({ status: 'failed', retry: runTask });
+        setState({ status: 'failed', retry: enqueueRun });
       }
     }
 
-    runTask();
+    // Runs never overlap, so an older result cannot replace a newer one.
+    function enqueueRun() {
+      lastRun = lastRun.then(runTask);
+      return lastRun;
+    }
+
+    enqueueRun();
+    const unsubscribe = subscribe?.(enqueueRun);
     return () => {
       isCurrent = false;
+      unsubscribe?.();
     };
-  }, [task, dependencies, rerunKey]);
+  }, [task, subscribe, dependencies]);
 
   return state;
 }

@@ -25,7 +25,9 @@ export function openRun(dependencies: Dependencies, runId: string): Promise<Open
       lastOpenedDate: context.today,
       updatedAt: context.now,
     };
-    await saveRun(database, run);
+    // A run that has just started is already stored as it is, and a second write would delay its first video frame.
+    const isUnchanged = changes.length === 0 && storedRun.state === run.state && storedRun.lastOpenedDate === run.lastOpenedDate;
+    if (!isUnchanged) await saveRun(database, run);
     return { status: 'opened', run, changes };
   });
 }
