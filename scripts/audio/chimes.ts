@@ -1,7 +1,7 @@
 import { INSTRUMENTS, synthesizeNote } from './instruments';
 import { parsePitch } from './pitch';
 import { applyReverb } from './reverb';
-import { createSignal, fadeOut, mixSamples, type StereoSignal } from './signal';
+import { createSignal, applyFadeOut, mixSamples, type StereoSignal } from './signal';
 
 interface Chime {
   pitches: string[];
@@ -11,6 +11,8 @@ interface Chime {
 }
 
 const TAIL_SEC = 0.3;
+const NOTE_GAIN = 0.5;
+const REVERB = { decaySec: 1.2, wetGain: 0.08, isLoop: false };
 
 /** G, A and D belong to the keys of all three loops. A step starts on a rising pair and ends on one lower note. */
 export const CHIMES: Record<string, Chime> = {
@@ -23,7 +25,7 @@ export function renderChime({ pitches, intervalSec, ringSec }: Chime): StereoSig
   const signal = createSignal((pitches.length - 1) * intervalSec + ringSec + TAIL_SEC);
   pitches.forEach((pitch, index) => {
     const samples = synthesizeNote({ ...INSTRUMENTS.bell, releaseSec: ringSec }, parsePitch(pitch), 0);
-    mixSamples(signal, samples, index * intervalSec, 0.5, 0);
+    mixSamples(signal, samples, index * intervalSec, NOTE_GAIN, 0);
   });
-  return fadeOut(applyReverb(signal, { decaySec: 1.2, wetGain: 0.08, isLoop: false }), TAIL_SEC);
+  return applyFadeOut(applyReverb(signal, REVERB), TAIL_SEC);
 }

@@ -25,7 +25,8 @@ function countBeats([, , melody]: Chord): number {
 }
 
 function arrangeMelody(score: Score, chord: Chord): Note[] {
-  const onsets = chord[2]
+  const [, , melody] = chord;
+  const onsets = melody
     .split(' ')
     .flatMap((token, beat) => token.split(',').map((pitch, half) => ({ pitch, startBeat: beat + half / 2 })))
     .filter(({ pitch }) => pitch !== '-');
@@ -41,7 +42,8 @@ function arrangeMelody(score: Score, chord: Chord): Note[] {
 
 function arrangeAccompaniment({ gains, bassBeats, arpeggioInstrument, arpeggioPattern }: Score, chord: Chord): Note[] {
   const beatCount = countBeats(chord);
-  const voicing = chord[1].split(' ').map(parsePitch);
+  const [bassPitch, voicingPitches] = chord;
+  const voicing = voicingPitches.split(' ').map(parsePitch);
   const arpeggioFrequencies = [...voicing, ...voicing.map((frequency) => 2 * frequency)];
   const pad = voicing.map((frequency, index) => ({
     instrument: INSTRUMENTS.pad,
@@ -53,7 +55,7 @@ function arrangeAccompaniment({ gains, bassBeats, arpeggioInstrument, arpeggioPa
   }));
   const bass = bassBeats.map((startBeat, index) => ({
     instrument: INSTRUMENTS.bass,
-    frequency: parsePitch(chord[0]),
+    frequency: parsePitch(bassPitch),
     startBeat,
     beatCount: (bassBeats[index + 1] ?? beatCount) - startBeat - 0.5,
     gain: gains.bass,

@@ -38,7 +38,7 @@ export function computeFade(progress: number): number {
   return progress >= 1 ? 1 : progress * progress * (3 - 2 * progress);
 }
 
-export function fadeOut(signal: StereoSignal, durationSec: number): StereoSignal {
+export function applyFadeOut(signal: StereoSignal, durationSec: number): StereoSignal {
   const [left, right] = [signal.left, signal.right].map((channel) =>
     channel.map((sample, index) => sample * computeFade((channel.length - 1 - index) / (durationSec * SAMPLE_RATE))),
   );

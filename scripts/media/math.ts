@@ -7,3 +7,5 @@ export { MathUtils } from 'three/src/math/MathUtils.js';
 export { Quaternion } from 'three/src/math/Quaternion.js';
 export { Vector3, type Vector3Tuple } from 'three/src/math/Vector3.js';
 export { Vector4 } from 'three/src/math/Vector4.js';
+
+export const MM_PER_METER = 1000;

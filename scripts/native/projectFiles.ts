@@ -6,6 +6,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 import type { GeneratedProject } from './generatedProject';
 
 export const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
+export const INFO_PLIST_PATH = 'ios/Sorrel/Info.plist';
+export const XCODE_PROJECT_PATH = 'ios/Sorrel.xcodeproj/project.pbxproj';
 
 /** Parses an XML property list, such as an Info.plist, an entitlements file or a privacy manifest. */
 export function readPropertyList(project: GeneratedProject, relativePath: string): Record<string, unknown> {

@@ -13,21 +13,38 @@ export interface Mesh {
   indices: number[];
 }
 
-const COARSE_CELL = 0.016;
+interface MeshOptions {
+  minCorner: Vector3Tuple;
+  maxCorner: Vector3Tuple;
+  cellSize: number;
+  triangleCount: number;
+}
+
+const BODY_MESH: MeshOptions = {
+  minCorner: [-0.85, -0.03, -0.15],
+  maxCorner: [0.85, 1.71, 0.21],
+  cellSize: 0.0028,
+  triangleCount: 54_000,
+};
+const HAIR_MESH: MeshOptions = {
+  minCorner: [-0.11, 1.48, -0.13],
+  maxCorner: [0.11, 1.78, 0.12],
+  cellSize: 0.002,
+  triangleCount: 5000,
+};
+const COARSE_CELL_SIZE = 0.016;
 
 /** Evaluates `field` exactly only near the surface, and from a cached coarse grid elsewhere. */
 function createNarrowBand(field: Field): Field {
   const cache = new Float32Array(256 ** 3);
   return (x, y, z) => {
-    const i = Math.round(x / COARSE_CELL),
-      j = Math.round(y / COARSE_CELL),
-      k = Math.round(z / COARSE_CELL);
-    const coarse = (cache[(i & 255) | ((j & 255) << 8) | ((k & 255) << 16)] ||= field(
-      i * COARSE_CELL,
-      j * COARSE_CELL,
-      k * COARSE_CELL,
-    ));
-    return Math.abs(coarse) > 1.3 * COARSE_CELL ? coarse : field(x, y, z);
+    const i = Math.round(x / COARSE_CELL_SIZE);
+    const j = Math.round(y / COARSE_CELL_SIZE);
+    const k = Math.round(z / COARSE_CELL_SIZE);
+    // One byte for each axis. A negative coordinate wraps around.
+    const cell = (i & 255) | ((j & 255) << 8) | ((k & 255) << 16);
+    const coarse = (cache[cell] ||= field(i * COARSE_CELL_SIZE, j * COARSE_CELL_SIZE, k * COARSE_CELL_SIZE));
+    return Math.abs(coarse) > 1.3 * COARSE_CELL_SIZE ? coarse : field(x, y, z);
   };
 }
 
@@ -52,9 +69,9 @@ function magnifyDetail([x, y, z]: Vector3Tuple): Vector3Tuple {
   return center.lerp(new Vector3(x, y, z), scale).toArray();
 }
 
-function buildMesh(field: Field, bounds: [Vector3Tuple, Vector3Tuple], cellSize: number, triangleCount: number): Mesh {
-  const dimensions = bounds[0].map((minimum, axis) => Math.ceil((bounds[1][axis] - minimum) / cellSize));
-  const { positions, cells } = isosurface.surfaceNets(dimensions, createNarrowBand(field), bounds);
+function buildMesh(field: Field, { minCorner, maxCorner, cellSize, triangleCount }: MeshOptions): Mesh {
+  const dimensions = minCorner.map((minimum, axis) => Math.ceil((maxCorner[axis] - minimum) / cellSize));
+  const { positions, cells } = isosurface.surfaceNets(dimensions, createNarrowBand(field), [minCorner, maxCorner]);
   const normals = positions.map((position) => computeNormal(field, position));
   // 'Regularize' prevents long triangles, which fold visibly at the joints.
   const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
@@ -86,24 +103,5 @@ function buildMesh(field: Field, bounds: [Vector3Tuple, Vector3Tuple], cellSize:
 
 export async function buildMeshes(): Promise<{ body: Mesh; hair: Mesh }> {
   await MeshoptSimplifier.ready;
-  return {
-    body: buildMesh(
-      bodyField,
-      [
-        [-0.85, -0.03, -0.15],
-        [0.85, 1.71, 0.21],
-      ],
-      0.0028,
-      54000,
-    ),
-    hair: buildMesh(
-      hairField,
-      [
-        [-0.11, 1.48, -0.13],
-        [0.11, 1.78, 0.12],
-      ],
-      0.002,
-      5000,
-    ),
-  };
+  return { body: buildMesh(bodyField, BODY_MESH), hair: buildMesh(hairField, HAIR_MESH) };
 }

@@ -1,4 +1,5 @@
 /** Pose-dependent displacements along the normal, applied before skinning. */
+import { computeFalloff } from './falloff';
 import { MathUtils, Vector3 } from '../math';
 import { BIND_SKELETON, transformPoint, type Side, type Skeleton, type Transform } from '../rig/skeleton';
 
@@ -14,10 +15,6 @@ const INNER_THIGH = new Vector3(0.03, 0.75, -0.02);
 const GLUTE = new Vector3(0.055, 0.862, -0.09);
 const BACK_OF_HEEL = transformPoint(BIND_SKELETON.left.foot, [0, -0.042, -0.055]);
 const ACHILLES_TENDON = transformPoint(BIND_SKELETON.left.foot, [0, 0.012, -0.04]);
-
-function computeFalloff(point: Vector3, center: Vector3, radius: number): number {
-  return 1 - smoothstep(point.distanceTo(center), 0, radius);
-}
 
 /** Returns the -Y axis of `bone` in the space of `parent`. */
 function computeLocalDirection(bone: Transform, parent: Transform): Vector3 {
@@ -40,14 +37,14 @@ const breathing: Corrective = {
 /** Restores the volume that skinning loses at the outer hip and the inner thigh. */
 const hipAbduction: Corrective = {
   computeOffset: (point) =>
-    0.024 * computeFalloff(point, OUTER_HIP, 0.17) +
-    0.016 * computeFalloff(point, INNER_THIGH, 0.15) * smoothstep(point.x, 0, 0.03),
+    0.024 * computeFalloff(point, OUTER_HIP, 0, 0.17) +
+    0.016 * computeFalloff(point, INNER_THIGH, 0, 0.15) * smoothstep(point.x, 0, 0.03),
   computeStrength: (skeleton, side) => smoothstep(computeThighDirection(skeleton, side).x, 0.15, 1),
 };
 
 /** Restores the volume of the glute, so that a seated body rests on the pelvis landmark. */
 const hipFlexion: Corrective = {
-  computeOffset: (point) => 0.016 * computeFalloff(point, GLUTE, 0.12),
+  computeOffset: (point) => 0.016 * computeFalloff(point, GLUTE, 0, 0.12),
   computeStrength: (skeleton, side) => {
     const { x, y } = computeThighDirection(skeleton, side);
     return smoothstep(y, -1, -0.25) * (1 + 0.8 * smoothstep(x, 0.05, 0.5));
@@ -57,7 +54,7 @@ const hipFlexion: Corrective = {
 /** Flattens the heel and fills the notch above it. */
 const plantarFlexion: Corrective = {
   computeOffset: (point) =>
-    0.012 * computeFalloff(point, ACHILLES_TENDON, 0.06) - 0.013 * computeFalloff(point, BACK_OF_HEEL, 0.06),
+    0.012 * computeFalloff(point, ACHILLES_TENDON, 0, 0.06) - 0.013 * computeFalloff(point, BACK_OF_HEEL, 0, 0.06),
   computeStrength: (skeleton, side) =>
     smoothstep(-computeLocalDirection(skeleton[side].foot, skeleton[side].shin).z, 0.1, 0.9),
 };

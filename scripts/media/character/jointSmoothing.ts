@@ -1,5 +1,6 @@
 /** Laplacian smoothing around the shoulders, hips, knees and Achilles tendons, which removes skinning creases. */
-import { MathUtils, Vector3, type Vector3Tuple } from '../math';
+import { computeFalloff } from './falloff';
+import { Vector3, type Vector3Tuple } from '../math';
 import { computeRowStarts } from './sparseRows';
 import { BIND_SKELETON, transformPoint } from '../rig/skeleton';
 
@@ -22,9 +23,7 @@ const REGIONS = [
 function computeStrength([x, y, z]: Vector3Tuple): number {
   const point = new Vector3(Math.abs(x), y, z);
   return Math.max(
-    ...REGIONS.map(
-      ({ center, radius, weight }) => weight * (1 - MathUtils.smoothstep(point.distanceTo(center), radius / 2, radius)),
-    ),
+    ...REGIONS.map(({ center, radius, weight }) => weight * computeFalloff(point, center, radius / 2, radius)),
   );
 }
 
@@ -52,9 +51,9 @@ export function smoothJoints(table: SmoothingTable, values: Float32Array): Float
     for (let row = 0; row < vertices.length; row++) {
       const start = neighborStarts[row];
       const end = neighborStarts[row + 1];
-      let x = 0,
-        y = 0,
-        z = 0;
+      let x = 0;
+      let y = 0;
+      let z = 0;
       for (let entry = start; entry < end; entry++) {
         const neighborOffset = neighbors[entry] * 3;
         x += values[neighborOffset];

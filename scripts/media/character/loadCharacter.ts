@@ -1,6 +1,6 @@
 /** Builds the character, or reads it from a cache keyed by the hash of its sources. */
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
@@ -8,10 +8,11 @@ import { CACHE_DIRECTORY } from '../paths';
 import { rigCharacter, type Character } from './rigCharacter';
 
 const SOURCE_DIRECTORY = 'scripts/media/character';
+/** The meshes are slow to build, so their cache depends on their own sources only. */
 const MESH_SOURCES = ['../rig/skeleton.ts', 'sdf.ts', 'bodyShape.ts', 'headShape.ts', 'buildMesh.ts'];
-const RIG_SOURCES = [...MESH_SOURCES, 'skinWeights.ts', 'jointSmoothing.ts', 'correctives.ts', 'rigCharacter.ts'];
+const RIG_SOURCES = ['../rig/skeleton.ts', ...readdirSync(SOURCE_DIRECTORY).filter((name) => name.endsWith('.ts'))];
 
-async function loadCached<Value>(
+async function loadCachedValue<Value>(
   name: string,
   sourcePaths: string[],
   buildValue: () => Promise<Value>,
@@ -32,10 +33,10 @@ async function loadCached<Value>(
 }
 
 export function loadCharacter(): Promise<Character> {
-  return loadCached('character', RIG_SOURCES, async () => {
+  return loadCachedValue('character', RIG_SOURCES, async () => {
     // The import is dynamic because meshoptimizer compiles WebAssembly when it loads.
     const { buildMeshes } = await import('./buildMesh');
-    const { body, hair } = await loadCached('meshes', MESH_SOURCES, buildMeshes);
+    const { body, hair } = await loadCachedValue('meshes', MESH_SOURCES, buildMeshes);
     return rigCharacter(body, hair);
   });
 }

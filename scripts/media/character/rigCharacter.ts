@@ -1,5 +1,6 @@
 /** Joins the body and hair meshes and adds the attributes that skinning and shading need. */
-import { MathUtils, Vector3, type Vector3Tuple } from '../math';
+import { computeFalloff } from './falloff';
+import { Vector3, type Vector3Tuple } from '../math';
 import type { Mesh } from './buildMesh';
 import { CORRECTIVES } from './correctives';
 import { buildSmoothingTable, smoothJoints, type SmoothingTable } from './jointSmoothing';
@@ -24,7 +25,6 @@ export interface Character {
   contourDepthOffsets: Float32Array;
 }
 
-const { smoothstep } = MathUtils;
 const MIN_INFLUENCE = 0.001;
 
 function computeCorrectiveOffsets([x, y, z]: Vector3Tuple): number[] {
@@ -34,9 +34,9 @@ function computeCorrectiveOffsets([x, y, z]: Vector3Tuple): number[] {
 /** The offset hides the contour at the shoulders, hips and nose but keeps the silhouette. */
 function computeContourDepthOffset([x, y, z]: Vector3Tuple): number {
   const point = new Vector3(Math.abs(x), y, z);
-  const shoulder = 1 - smoothstep(point.distanceTo(new Vector3(0.15, 1.35, -0.015)), 0.06, 0.12);
-  const hip = 1 - smoothstep(point.distanceTo(new Vector3(0.07, 0.9, 0)), 0.1, 0.16);
-  const nose = 1 - smoothstep(point.distanceTo(new Vector3(0, 1.555, 0.095)), 0.02, 0.04);
+  const shoulder = computeFalloff(point, new Vector3(0.15, 1.35, -0.015), 0.06, 0.12);
+  const hip = computeFalloff(point, new Vector3(0.07, 0.9, 0), 0.1, 0.16);
+  const nose = computeFalloff(point, new Vector3(0, 1.555, 0.095), 0.02, 0.04);
   const isHand = point.x > 0.6;
   return (isHand ? 0.008 : 0.004) + 0.03 * (shoulder + hip + nose);
 }

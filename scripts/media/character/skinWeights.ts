@@ -1,7 +1,7 @@
 /** Analytic skin weights for a vertex in the bind pose. */
 import { MathUtils, Vector3 } from '../math';
 import { armField, torsoField } from './bodyShape';
-import { BIND_SKELETON, listBones, type Transform } from '../rig/skeleton';
+import { BIND_SKELETON, LENGTHS, listBones, type Transform } from '../rig/skeleton';
 
 const { smoothstep } = MathUtils;
 const BONES = listBones(BIND_SKELETON);
@@ -44,7 +44,7 @@ export function computeBodyWeights(x: number, y: number, z: number): number[] {
   const isThumb = armPoint.z > 0.04 && armPoint.y < -0.57 && armPoint.y > -0.64;
   addChain(weights, armWeight, isThumb ? 0.57 : -armPoint.y, side.deltoid, [
     [side.upperArm, 0.13, 0.11],
-    [side.forearm, 0.285, 0.032],
+    [side.forearm, LENGTHS.upperArm, 0.032],
     [side.wrist, 0.42, 0.1],
     [side.hand, 0.53, 0.02],
     [side.fingers, 0.62, 0.014],
@@ -63,8 +63,8 @@ export function computeBodyWeights(x: number, y: number, z: number): number[] {
   const legPoint = convertToLocal(point, left.thigh);
   const kneeWidth = MathUtils.lerp(0.012, 0.04, smoothstep(legPoint.z, -0.045, 0.02));
   addChain(weights, legWeight * (1 - oppositeShare) - toeWeight, -legPoint.y, side.thigh, [
-    [side.knee, 0.415 - 0.6 * kneeWidth, kneeWidth],
-    [side.shin, 0.415 + 0.6 * kneeWidth, kneeWidth],
+    [side.knee, LENGTHS.thigh - 0.6 * kneeWidth, kneeWidth],
+    [side.shin, LENGTHS.thigh + 0.6 * kneeWidth, kneeWidth],
     [side.foot, 0.812, 0.032],
   ]);
 

@@ -3,7 +3,7 @@ import { Quaternion, Vector3, Vector4 } from '../math';
 import { CORRECTIVES } from './correctives';
 import { smoothJoints } from './jointSmoothing';
 import type { Character } from './rigCharacter';
-import { BIND_SKELETON, computeSkeleton, listBones, type Skeleton } from '../rig/skeleton';
+import { BIND_SKELETON, computeSkeleton, listBones, SIDES, type Skeleton } from '../rig/skeleton';
 import type { Frame } from '../rig/timeline';
 
 export interface Surface {
@@ -26,17 +26,17 @@ function blendBones(character: Character, frame: Frame): Surface {
   const { influenceStarts, influenceBones, influenceWeights, correctiveOffsets } = character;
   const skeleton = computeSkeleton(frame.pose);
   const bones = computeDualQuaternions(skeleton);
-  const [leftStrengths, rightStrengths] = (['left', 'right'] as const).map((side) =>
+  const [leftStrengths, rightStrengths] = SIDES.map((side) =>
     Float64Array.from(CORRECTIVES, ({ computeStrength }) => computeStrength(skeleton, side, frame.breath)),
   );
   const positions = new Float32Array(character.positions.length);
   const normals = new Float32Array(character.normals.length);
-  const real = new Vector4(),
-    dual = new Vector4(),
-    rotation = new Quaternion(),
-    translation = new Quaternion(),
-    position = new Vector3(),
-    normal = new Vector3();
+  const real = new Vector4();
+  const dual = new Vector4();
+  const rotation = new Quaternion();
+  const translation = new Quaternion();
+  const position = new Vector3();
+  const normal = new Vector3();
   for (let vertex = 0; vertex < positions.length / 3; vertex++) {
     real.set(0, 0, 0, 0);
     dual.set(0, 0, 0, 0);

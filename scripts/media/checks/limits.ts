@@ -28,7 +28,7 @@ export function formatTime(time: number): string {
 }
 
 /** Returns the largest measurement of each check. */
-export function findWorst(measurements: Iterable<Measurement>): Measurement[] {
+export function findWorstMeasurements(measurements: Iterable<Measurement>): Measurement[] {
   const worst = new Map<CheckName, Measurement>();
   for (const measurement of measurements) {
     const previous = worst.get(measurement.name);
@@ -39,5 +39,5 @@ export function findWorst(measurements: Iterable<Measurement>): Measurement[] {
 
 /** The negated comparison also reports NaN. */
 export function findFailures(measurements: Iterable<Measurement>): Measurement[] {
-  return findWorst(measurements).filter(({ name, value }) => !(value <= LIMITS[name]));
+  return findWorstMeasurements(measurements).filter(({ name, value }) => !(value <= LIMITS[name]));
 }

@@ -1,5 +1,5 @@
 /** Finds limbs that pass through the body or each other, on chains of spheres that lie just inside the skin. */
-import { MathUtils, Vector3, type Vector3Tuple } from '../math';
+import { MathUtils, MM_PER_METER, Vector3, type Vector3Tuple } from '../math';
 import { formatTime, type Measurement } from './limits';
 import {
   getBone,
@@ -100,7 +100,8 @@ export function measureOverlap(skeleton: Skeleton, time: number): Measurement {
       for (let first = 0; first < part.spheres.length; first++) {
         for (let second = 0; second < other.spheres.length; second++) {
           const distance = centers[index][first].distanceTo(centers[otherIndex][second]);
-          const value = (part.spheres[first].radius + other.spheres[second].radius - distance - compression) * 1000;
+          const value =
+            (part.spheres[first].radius + other.spheres[second].radius - distance - compression) * MM_PER_METER;
           if (value > worst.value)
             Object.assign(worst, { value, location: `${formatTime(time)}, ${part.name} in ${other.name}` });
         }

@@ -1,5 +1,5 @@
 /** Checks that need only the skeleton. */
-import type { Vector3 } from '../math';
+import { MM_PER_METER, type Vector3 } from '../math';
 import { formatTime, type Measurement } from './limits';
 import { measureOverlap } from './measureOverlap';
 import { computeCenterOfMass, computeOverhang } from '../rig/balance';
@@ -18,16 +18,16 @@ function* measureContacts(frames: PosedFrame[]): Generator<Measurement> {
     for (const [landmark, target] of constraints.floor) {
       const position = locateLandmark(skeleton, landmark);
       const location = `${formatTime(time)}, ${landmark.bone.join('.')}`;
-      yield { name: 'contactGapMm', value: Math.abs(position.y - landmark.radius) * 1000, location };
+      yield { name: 'contactGapMm', value: Math.abs(position.y - landmark.radius) * MM_PER_METER, location };
       if (!target) continue;
       const origin = origins.get(landmark) ?? position;
       origins.set(landmark, origin);
-      yield { name: 'driftMm', value: position.distanceTo(origin) * 1000, location };
+      yield { name: 'driftMm', value: position.distanceTo(origin) * MM_PER_METER, location };
     }
     for (const selfContact of constraints.selfContacts) {
       const [first, second] = selfContact.map((point) => locateSurfacePoint(skeleton, point));
       const location = `${formatTime(time)}, ${formatSelfContact(selfContact)}`;
-      yield { name: 'contactGapMm', value: first.distanceTo(second) * 1000, location };
+      yield { name: 'contactGapMm', value: first.distanceTo(second) * MM_PER_METER, location };
     }
   }
 }
@@ -61,7 +61,7 @@ function* measureContinuity(frames: PosedFrame[]): Generator<Measurement> {
     const isSeam = index === 0 || index === bones.length - 1;
     yield {
       name: isSeam ? 'seamMm' : 'accelerationMm',
-      value: Math.max(...differences) * 1000,
+      value: Math.max(...differences) * MM_PER_METER,
       location: formatTime(frames[index].time),
     };
   }
@@ -73,7 +73,7 @@ function measureBalance({ skeleton, constraints, time }: PosedFrame): Measuremen
     center: locateLandmark(skeleton, landmark),
     radius: landmark.radius,
   }));
-  const overhang = computeOverhang(computeCenterOfMass(skeleton), discs).multiplyScalar(1000);
+  const overhang = computeOverhang(computeCenterOfMass(skeleton), discs).multiplyScalar(MM_PER_METER);
   const location = `${formatTime(time)}, centre of mass outside by x = ${overhang.x.toFixed(0)} mm, z = ${overhang.z.toFixed(0)} mm`;
   return { name: 'imbalanceMm', value: overhang.length(), location };
 }

@@ -1,5 +1,5 @@
 /** Checks that need the skinned mesh. */
-import { Vector3 } from '../math';
+import { MM_PER_METER, Vector3 } from '../math';
 import { formatTime, type Measurement } from './limits';
 import { createCamera, type Viewpoint } from '../render/framing';
 import type { PoseVector } from '../rig/channels';
@@ -33,8 +33,12 @@ export function measureSurface(
   }
   const location = formatTime(time);
   return [
-    { name: 'penetrationMm', value: -lowest.y * 1000, location: `${location}, near ${findNearestBone(pose, lowest)}` },
-    { name: 'floatingMm', value: lowest.y * 1000, location },
+    {
+      name: 'penetrationMm',
+      value: -lowest.y * MM_PER_METER,
+      location: `${location}, near ${findNearestBone(pose, lowest)}`,
+    },
+    { name: 'floatingMm', value: lowest.y * MM_PER_METER, location },
     { name: 'frameExtent', value: extent, location },
   ];
 }

@@ -1,6 +1,6 @@
 import type { Character } from '../character/rigCharacter';
 import { skinPositions } from '../character/skinning';
-import { findFailures, findWorst, LIMITS } from '../checks/limits';
+import { findFailures, findWorstMeasurements, LIMITS } from '../checks/limits';
 import { measureRig } from '../checks/measureRig';
 import { measureSurface } from '../checks/measureSurface';
 import { computeShot, sampleSweptPoints, type Shot } from '../render/framing';
@@ -30,7 +30,7 @@ export function checkClip(character: Character, { timeline, frames, shot }: Solv
   const surfaceMeasurements = frames
     .filter((_, index) => index % SURFACE_FRAME_STRIDE === 0)
     .flatMap((frame) => measureSurface(skinPositions(character, frame), shot, frame));
-  const measurements = findWorst([...surfaceMeasurements, ...measureRig(timeline, frames)]);
+  const measurements = findWorstMeasurements([...surfaceMeasurements, ...measureRig(timeline, frames)]);
   const failures = findFailures(measurements);
   console.log(`${timeline.clip.id}: ${failures.length === 0 ? 'ok' : 'FAIL'}`);
   if (isVerbose) console.log(`  ${measurements.map(({ name, value }) => `${name}=${value.toFixed(2)}`).join(' ')}`);

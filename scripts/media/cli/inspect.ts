@@ -2,7 +2,7 @@ import { computeCenterOfMass } from '../rig/balance';
 import { CHANNELS } from '../rig/channels';
 import type { Clip } from '../rig/format';
 import { solveKeyframes, type SolvedKeyframe } from '../rig/keyframes';
-import { computeSkeleton } from '../rig/skeleton';
+import { computeSkeleton, SIDES } from '../rig/skeleton';
 
 const MIN_CHANGE_DEGREES = 3;
 
@@ -16,7 +16,7 @@ function formatChanges({ authored, pose }: SolvedKeyframe): string {
 
 function formatPositions({ pose }: SolvedKeyframe): string {
   const skeleton = computeSkeleton(pose);
-  const limbPositions = (['left', 'right'] as const).flatMap((side) =>
+  const limbPositions = SIDES.flatMap((side) =>
     (['upperArm', 'forearm', 'hand', 'thigh', 'knee', 'foot', 'toes'] as const).map(
       (bone) => [`${side}.${bone}`, skeleton[side][bone].position] as const,
     ),

@@ -6,7 +6,7 @@ import { checkClip, solveClip, type SolvedClip } from './check';
 import { writeAssetMap } from '../output/assetMap';
 import { encodeVideo } from '../output/encodeVideo';
 import { convertToCanvas, writeImage } from '../output/images';
-import { computeClipHash, hasRenderedFiles, isStale, readManifest, writeManifest } from '../output/manifest';
+import { computeClipHash, hasRenderedFiles, isClipStale, readManifest, writeManifest } from '../output/manifest';
 import { getStillPath, getVideoPath } from '../paths';
 import { createClipRenderer } from '../render/renderer';
 import type { Clip } from '../rig/format';
@@ -38,7 +38,7 @@ export async function renderClips(character: Character, clips: Clip[], isForced:
   for (const [style, styleClips] of Object.entries(CLIPS_BY_STYLE)) {
     await updateIndexes(style);
     for (const clip of styleClips) {
-      if (!clips.includes(clip) || !(isForced || isStale(style, clip))) continue;
+      if (!clips.includes(clip) || !(isForced || isClipStale(style, clip))) continue;
       const solvedClip = solveClip(character, clip);
       if (!checkClip(character, solvedClip)) continue;
       await writeClipFiles(character, solvedClip);

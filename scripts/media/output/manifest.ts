@@ -49,6 +49,6 @@ export function hasRenderedFiles(clipId: string): boolean {
   return existsSync(getVideoPath(clipId)) && existsSync(getStillPath(clipId));
 }
 
-export function isStale(style: string, clip: Clip): boolean {
+export function isClipStale(style: string, clip: Clip): boolean {
   return !hasRenderedFiles(clip.id) || readManifest(style)[clip.id] !== computeClipHash(clip);
 }

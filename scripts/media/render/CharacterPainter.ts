@@ -38,7 +38,9 @@ function appendContourTriangles({ indices, positions }: Character): Uint32Array 
   const combined = new Uint32Array(indices.length * 2);
   combined.set(indices);
   indices.forEach((index, offset) => {
-    combined[indices.length + offset + 2 - 2 * (offset % 3)] = index + positions.length / 3;
+    const corner = offset % 3;
+    const reversedOffset = offset - corner + (2 - corner);
+    combined[indices.length + reversedOffset] = index + positions.length / 3;
   });
   return combined;
 }

@@ -2,7 +2,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 import { HEAD_CENTER_Y, HEAD_SCALE } from '../character/headShape';
-import { MathUtils, type Vector3 } from '../math';
+import { MathUtils, MM_PER_METER, type Vector3 } from '../math';
 import { paintFace, type Expression } from './facePainting';
 
 export interface FaceTexture {
@@ -19,7 +19,7 @@ const FILTER_SIZE = 6;
 export function createFaceTexture(expression: Expression, pixelSize: number): FaceTexture {
   const resolution = Math.round((FILTER_SIZE * FACE_SIZE) / pixelSize);
   const context = createCanvas(resolution, resolution).getContext('2d');
-  const scale = resolution / (FACE_SIZE * 1000);
+  const scale = resolution / (FACE_SIZE * MM_PER_METER);
   context.setTransform(scale, 0, 0, scale, resolution / 2, resolution / 2);
   paintFace(context, expression);
   return { resolution, texels: context.getImageData(0, 0, resolution, resolution).data };

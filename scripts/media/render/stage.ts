@@ -7,6 +7,11 @@ import { STAGE_COLORS } from './palette';
 
 const MAT_THICKNESS = 0.012;
 const MAT_CORNER_RADIUS = 0.06;
+/** In metres: the horizon is this far behind the mat's centre, and appears at least this high above its outline. */
+const HORIZON_DISTANCE = 0.95;
+const HORIZON_CLEARANCE = 0.02;
+/** As fractions of the image height. */
+const SUN = { centerY: 0.45, radius: 0.35 };
 const CORNER_SEGMENT_COUNT = 12;
 const CORNER_SIGNS = [
   [1, 1],
@@ -46,14 +51,14 @@ export function paintStage(shot: Shot, camera: PerspectiveCamera, width: number,
   const horizonPoint = camera
     .getWorldDirection(new Vector3())
     .setY(0)
-    .setLength(0.95)
+    .setLength(HORIZON_DISTANCE)
     .add(new Vector3(...shot.matCenter));
-  const matTop = Math.min(...computeMatOutline(shot, 0.02).map((point) => projectToPixel(point)[1]));
+  const matTop = Math.min(...computeMatOutline(shot, HORIZON_CLEARANCE).map((point) => projectToPixel(point)[1]));
 
   context.fillStyle = STAGE_COLORS.wall;
   context.fillRect(0, 0, width, height);
   context.fillStyle = STAGE_COLORS.sun;
-  context.arc(width / 2, 0.45 * height, 0.35 * height, 0, 2 * Math.PI);
+  context.arc(width / 2, SUN.centerY * height, SUN.radius * height, 0, 2 * Math.PI);
   context.fill();
   context.fillStyle = STAGE_COLORS.floor;
   context.fillRect(0, Math.min(projectToPixel(horizonPoint)[1], matTop), width, height);

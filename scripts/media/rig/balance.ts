@@ -1,15 +1,14 @@
 /** Centre of mass and base of support. */
 import { Vector3, type Vector3Tuple } from '../math';
 import { locateLandmark, type Landmark } from './landmarks';
-import { getBone, transformPoint, type BonePath, type Side, type Skeleton } from './skeleton';
+import { type BonePath, getBone, SIDES, type Skeleton, transformPoint } from './skeleton';
 
-export interface SupportDisc {
+interface SupportDisc {
   center: Vector3;
   radius: number;
 }
 type SegmentMass = [bone: BonePath, center: Vector3Tuple, massFraction: number];
 
-const SIDES: Side[] = ['left', 'right'];
 /** Approximate fractions of an adult woman's body mass. They sum to 1. */
 const SEGMENT_MASSES: SegmentMass[] = [
   [['spine', 'head'], [0, 0.06, 0.01], 0.067],
@@ -31,6 +30,8 @@ const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) =>
 );
 /** A standing body keeps its centre of mass within this distance in metres of the line between its foot centres. */
 const STANCE_RADIUS = 0.025;
+/** A flat foot bears weight this fraction of the way from the centre of its pins to the ankle. */
+const ANKLE_BIAS = 0.45;
 
 export function computeCenterOfMass(skeleton: Skeleton): Vector3 {
   const center = new Vector3();
@@ -56,12 +57,12 @@ export function findStandingBalanceTarget(skeleton: Skeleton, contacts: Landmark
   if (!contacts.every(({ bone }) => bone[1] === 'foot' || bone[1] === 'toes')) return undefined;
   const discs = SIDES.flatMap((side) => {
     // A foot without a pinned landmark, such as a tapping toe, bears no weight.
-    const pins = contacts.filter(({ bone, pinned }) => pinned && bone[0] === side);
+    const pins = contacts.filter(({ bone, isPinned }) => isPinned && bone[0] === side);
     if (pins.length === 0) return [];
     const sum = pins.reduce((total, landmark) => total.add(locateLandmark(skeleton, landmark)), new Vector3());
     const center = sum.divideScalar(pins.length);
     const isFlat = new Set(pins.map(({ bone }) => bone[1])).size > 1;
-    return [{ center: isFlat ? center.lerp(skeleton[side].foot.position, 0.45) : center, radius: STANCE_RADIUS }];
+    return [{ center: isFlat ? center.lerp(skeleton[side].foot.position, ANKLE_BIAS) : center, radius: STANCE_RADIUS }];
   });
   if (discs.length === 0) return undefined;
   const centerOfMass = computeCenterOfMass(skeleton);

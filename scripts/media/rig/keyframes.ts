@@ -1,7 +1,7 @@
 /** Solves the keyframes of a clip. */
 import { Vector3 } from '../math';
 import { findStandingBalanceTarget } from './balance';
-import { encodePose, extendPose, type PoseVector } from './channels';
+import { encodePose, extendPose, type PoseVector, POSITION_CHANNELS } from './channels';
 import type { Clip, Keyframe, Limb, Pose, SelfContact } from './format';
 import { CONTACTS, locateLandmark, type Landmark } from './landmarks';
 import { computeSkeleton, findLimb, getBone } from './skeleton';
@@ -47,7 +47,10 @@ function rollPose(pose: PoseVector, previousPose: PoseVector, landmarks: Landmar
     translation.addScaledVector(rolled.sub(locateLandmark(current, landmark)), weight);
     totalWeight += weight;
   }
-  return pose.with(0, pose[0] + translation.x / totalWeight).with(2, pose[2] + translation.z / totalWeight);
+  const rolledPose = [...pose];
+  rolledPose[POSITION_CHANNELS.x] += translation.x / totalWeight;
+  rolledPose[POSITION_CHANNELS.z] += translation.z / totalWeight;
+  return rolledPose;
 }
 
 function isFlatPalmContact(points: SelfContact): boolean {
@@ -65,7 +68,7 @@ function solveKeyframe(authored: PoseVector, constraints: Constraints, previous?
   }
   const skeleton = computeSkeleton(pose);
   for (const [landmark, target] of floor) {
-    if (landmark.pinned && !target) floor.set(landmark, locateLandmark(skeleton, landmark));
+    if (landmark.isPinned && !target) floor.set(landmark, locateLandmark(skeleton, landmark));
   }
   const centerOfMass = findStandingBalanceTarget(skeleton, [...floor.keys()]);
   if (!centerOfMass) return pose;

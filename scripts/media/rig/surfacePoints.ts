@@ -1,6 +1,6 @@
 /** Named points on the skin that a self-contact can join. */
 import { Vector3, type Vector3Tuple } from '../math';
-import { prefixKeys } from './landmarks';
+import { prefixKeys } from './prefixKeys';
 import {
   getBone,
   transformPoint,

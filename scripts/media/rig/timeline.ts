@@ -8,7 +8,7 @@ import { computeStepOffsets, computeStepTargets } from './stepping';
 import { formatSelfContact } from './surfacePoints';
 
 export const FRAME_RATE = 30;
-const BREATH_SECONDS = 4.5;
+const BREATH_SEC = 4.5;
 const INHALE_OFFSETS = encodePose({ thoracic: { flex: -2 }, neck: { flex: 1 }, arms: { shrug: 1.5 } });
 
 export interface Timeline {
@@ -56,7 +56,7 @@ function computeTransitionConstraints(from: SolvedKeyframe, to: SolvedKeyframe, 
 function computeBreath({ keyframes, duration }: Timeline, time: number): number {
   const marked = keyframes.filter(({ breath }) => breath);
   if (new Set(marked.map(({ breath }) => breath)).size < 2) {
-    const breathCount = Math.max(1, Math.round(duration / BREATH_SECONDS));
+    const breathCount = Math.max(1, Math.round(duration / BREATH_SEC));
     return (1 - Math.cos((2 * Math.PI * breathCount * time) / duration)) / 2;
   }
   const nextIndex = marked.findLastIndex(({ start }) => start <= time) + 1;
@@ -103,7 +103,7 @@ export function sampleTimeline(timeline: Timeline, time: number): SolvedFrame {
 
   // Postural breathing is zero at both ends of a hold, where the set of contacts may change.
   const holdProgress = current.holdSec ? Math.min(1, (time - current.start) / current.holdSec) : 0;
-  const holdBreath = Math.sin(Math.PI * holdProgress) ** 2 * Math.min(1, current.holdSec / BREATH_SECONDS) ** 2;
+  const holdBreath = Math.sin(Math.PI * holdProgress) ** 2 * Math.min(1, current.holdSec / BREATH_SEC) ** 2;
   const oscillation = Math.sin((2 * Math.PI * (clip.oscillation?.count ?? 0) * time) / duration);
   const amplitudes = encodePose(clip.oscillation?.amplitude ?? {});
   const stepOffsets = computeStepOffsets(current, next, progress);

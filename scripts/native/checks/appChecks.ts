@@ -3,9 +3,7 @@ import assert from 'node:assert/strict';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import type { ProjectChecks } from '../generatedProject';
-import { readAndroidManifest, readPropertyList } from '../projectFiles';
-
-const INFO_PLIST_PATH = 'ios/Sorrel/Info.plist';
+import { INFO_PLIST_PATH, readAndroidManifest, readPropertyList, XCODE_PROJECT_PATH } from '../projectFiles';
 
 export const APP_CHECKS: ProjectChecks = {
   'both platforms have the version of package.json'(project) {
@@ -37,6 +35,6 @@ export const APP_CHECKS: ProjectChecks = {
   },
 
   'iOS targets iPhone and iPad'(project) {
-    assert.match(project.readFile('ios/Sorrel.xcodeproj/project.pbxproj'), /TARGETED_DEVICE_FAMILY = "1,2"/);
+    assert.match(project.readFile(XCODE_PROJECT_PATH), /TARGETED_DEVICE_FAMILY = "1,2"/);
   },
 };

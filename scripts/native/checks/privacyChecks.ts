@@ -5,6 +5,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import type { GeneratedProject, ProjectChecks } from '../generatedProject';
 import {
   ANDROID_RESOURCE_DIRECTORY,
+  INFO_PLIST_PATH,
   readAndroidManifest,
   readAutolinkedModules,
   readPropertyList,
@@ -60,11 +61,11 @@ export const PRIVACY_CHECKS: ProjectChecks = {
   },
 
   'iOS keeps MMKV in Documents, which the backup exclusion covers'(project) {
-    assert.equal(readPropertyList(project, 'ios/Sorrel/Info.plist').AppGroupIdentifier, undefined);
+    assert.equal(readPropertyList(project, INFO_PLIST_PATH).AppGroupIdentifier, undefined);
   },
 
   'iOS declares no microphone use, tracking prompt or background mode'(project) {
-    const infoPlist = readPropertyList(project, 'ios/Sorrel/Info.plist');
+    const infoPlist = readPropertyList(project, INFO_PLIST_PATH);
     assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
     assert.equal(infoPlist.NSUserTrackingUsageDescription, undefined);
     assert.deepEqual(infoPlist.UIBackgroundModes ?? [], []);

@@ -10,9 +10,11 @@ import easConfig from '../../../eas.json';
 import type { GeneratedProject, ProjectChecks } from '../generatedProject';
 import {
   ANDROID_RESOURCE_DIRECTORY,
+  INFO_PLIST_PATH,
   readAndroidManifest,
   readAutolinkedModules,
   readPropertyList,
+  XCODE_PROJECT_PATH,
 } from '../projectFiles';
 
 const APP_TARGET_NAME = 'Sorrel';
@@ -73,7 +75,7 @@ export const WIDGET_CHECKS: ProjectChecks = {
   },
 
   'each extension has the version and the build number of the app'(project) {
-    const { CFBundleShortVersionString, CFBundleVersion } = readPropertyList(project, 'ios/Sorrel/Info.plist');
+    const { CFBundleShortVersionString, CFBundleVersion } = readPropertyList(project, INFO_PLIST_PATH);
     for (const { name } of EXTENSION_TARGETS) {
       const { buildSettings } = readTarget(project, name).getDefaultConfiguration().props;
       assert.equal(String(buildSettings.MARKETING_VERSION), CFBundleShortVersionString);
@@ -117,7 +119,7 @@ export const WIDGET_CHECKS: ProjectChecks = {
 };
 
 function readTarget(project: GeneratedProject, name: string): PBXNativeTarget {
-  const { rootObject } = XcodeProject.open(path.join(project.directory, 'ios/Sorrel.xcodeproj/project.pbxproj'));
+  const { rootObject } = XcodeProject.open(path.join(project.directory, XCODE_PROJECT_PATH));
   const target = rootObject.props.targets.find((candidate) => candidate.props.name === name);
   assert.ok(target && PBXNativeTarget.is(target), `The Xcode project has no target named ${name}.`);
   return target;

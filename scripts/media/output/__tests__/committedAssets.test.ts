@@ -5,7 +5,7 @@ import { getMovementStill, getMovementVideo } from '@/catalog/media';
 
 import { CLIPS, CLIPS_BY_STYLE } from '../../clips';
 import { getVideoPath, MOVEMENT_ASSET_DIRECTORY } from '../../paths';
-import { isStale } from '../manifest';
+import { isClipStale } from '../manifest';
 
 const MAX_TOTAL_VIDEO_BYTES = 30_000_000;
 
@@ -17,7 +17,7 @@ test('clips and catalog movements correspond one to one', () => {
 });
 
 test.each(Object.entries(CLIPS_BY_STYLE))('no %s clip needs `npm run media`', (style, clips) => {
-  expect(clips.filter((clip) => isStale(style, clip)).map(({ id }) => id)).toEqual([]);
+  expect(clips.filter((clip) => isClipStale(style, clip)).map(({ id }) => id)).toEqual([]);
 });
 
 test('every file in the asset directory belongs to a clip', () => {
