@@ -12,6 +12,7 @@ import type { Dependencies } from '@/usecases/Dependencies';
 import { type EntitlementMonitor, startEntitlementMonitor } from '@/usecases/entitlement/entitlementMonitor';
 import { runBackgroundSyncs } from '@/usecases/runBackgroundSyncs';
 import { createDebouncedTask } from '@/utils/createDebouncedTask';
+import { clearLanguageTagCache } from '@/utils/format';
 import { toLocalDate } from '@/utils/localDate';
 import { logFailure } from '@/utils/logFailure';
 
@@ -75,6 +76,7 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
+      clearLanguageTagCache();
       refreshDerivedData();
       entitlementMonitor.checkStore();
     } else {
@@ -96,6 +98,7 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
     backgroundSyncs.cancel,
   ];
 
+  clearLanguageTagCache();
   configureAudioMode();
   cleanUpAtLaunch(dependencies).catch((error) => logFailure('cleanUpAtLaunch', error));
   backgroundSyncs.schedule();

@@ -23,8 +23,17 @@ const REFERENCE_SUNDAY = '2023-01-01';
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 const numberFormatters = new Map<string, Intl.NumberFormat>();
 
+// getLocales is a native call, and one screen formats dozens of values.
+let cachedLanguageTag: string | undefined;
+
 export function getLanguageTag(): string {
-  return getLocales()[0].languageTag;
+  cachedLanguageTag ??= getLocales()[0].languageTag;
+  return cachedLanguageTag;
+}
+
+/** Call at launch and on return to the foreground, because Android keeps the app running when its locale changes. */
+export function clearLanguageTagCache(): void {
+  cachedLanguageTag = undefined;
 }
 
 export function formatDate(date: LocalDate, format: DateFormat): string {

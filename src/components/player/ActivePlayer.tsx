@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { useDeferredValue } from 'react';
 
 import { useExitSaving } from '@/hooks/player/useExitSaving';
 import { usePlaybackClock } from '@/hooks/player/usePlaybackClock';
@@ -16,14 +17,21 @@ export function ActivePlayer() {
   usePlaybackClock();
   useProgressSaving();
   useExitSaving();
-  usePlayerCues();
   useWatchFollowing();
+  // Creating the audio players would delay the Player's first frame, so they follow it.
+  const isSoundMounted = useDeferredValue(true, false);
   const { sheetName, openSheet, closeSheet } = usePlayerSheet();
 
   return (
     <>
       <PlayerLayout onOpenSheet={openSheet} />
+      {isSoundMounted && <PlayerSound />}
       {sheetName && <PlayerSheet name={sheetName} onClose={closeSheet} />}
     </>
   );
+}
+
+function PlayerSound() {
+  usePlayerCues();
+  return null;
 }

@@ -57,5 +57,5 @@ export function QuestionScreen({
 
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
-  wideFooter: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg / 2 },
+  wideFooter: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.md / 2 },
 });

@@ -1,4 +1,6 @@
-import { Card, Column, Row } from '@/components/ui';
+import { useDeferredValue } from 'react';
+
+import { Card, Column, TwoColumns } from '@/components/ui';
 import { WeightCard } from '@/components/weight/WeightCard';
 import { usePremiumActive } from '@/hooks/useAppData';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -17,24 +19,27 @@ export function ProgressDashboard({ totals, milestones, recentEntries, dateRange
   const { isWide } = useWindowLayout();
   const premiumActive = usePremiumActive();
   const hasHistory = recentEntries.length > 0;
-  const Layout = isWide ? Row : Column;
+  // The totals appear first, because the cards take several times longer to render.
+  const showsCards = useDeferredValue(true, false);
 
   return (
     <Column gap="xs">
       <TotalsSection totals={totals} />
-      <Layout gap="md" align="stretch">
-        <Column gap="md" fill={isWide}>
-          {!hasHistory && <FirstSessionCard />}
-          {premiumActive && <WeekCard {...dateRange} />}
-          <MilestonesCard milestones={milestones} />
-          {hasHistory && <RecentHistory entries={recentEntries} />}
-          {!premiumActive && <PremiumInsightsCard />}
-        </Column>
-        <Column gap="md" fill={isWide}>
-          <CalendarCard {...dateRange} />
-          <WeightCard />
-        </Column>
-      </Layout>
+      {showsCards && (
+        <TwoColumns isSideBySide={isWide}>
+          <>
+            {!hasHistory && <FirstSessionCard />}
+            {premiumActive && <WeekCard {...dateRange} />}
+            <MilestonesCard milestones={milestones} />
+            {hasHistory && <RecentHistory entries={recentEntries} />}
+            {!premiumActive && <PremiumInsightsCard />}
+          </>
+          <>
+            <CalendarCard {...dateRange} />
+            <WeightCard />
+          </>
+        </TwoColumns>
+      )}
     </Column>
   );
 }

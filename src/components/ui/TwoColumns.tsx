@@ -25,6 +25,6 @@ export function TwoColumns({ isSideBySide, children: [first, second] }: TwoColum
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', gap: SPACING.lg },
+  sideBySide: { flexDirection: 'row', gap: SPACING.md },
   stacked: { gap: SPACING.md },
 });

@@ -1,10 +1,12 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { formatClockTime, listHourLabels } from '../clockTime';
+import { clearLanguageTagCache } from '../format';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 
 function setDeviceLocale(languageTag, uses24hourClock) {
+  clearLanguageTagCache();
   getLocales.mockReturnValue([{ languageTag }]);
   getCalendars.mockReturnValue([{ uses24hourClock }]);
 }
