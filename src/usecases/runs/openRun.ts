@@ -26,7 +26,8 @@ export function openRun(dependencies: Dependencies, runId: string): Promise<Open
       updatedAt: context.now,
     };
     // A run that has just started is already stored as it is, and a second write would delay its first video frame.
-    const isUnchanged = changes.length === 0 && storedRun.state === run.state && storedRun.lastOpenedDate === run.lastOpenedDate;
+    const isUnchanged =
+      changes.length === 0 && storedRun.state === run.state && storedRun.lastOpenedDate === run.lastOpenedDate;
     if (!isUnchanged) await saveRun(database, run);
     return { status: 'opened', run, changes };
   });
