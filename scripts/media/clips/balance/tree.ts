@@ -8,10 +8,10 @@ export const tree: Clip = {
     lumbar: { bend: -3 },
     arms: { flex: -8, abduct: 174, rotate: 89, elbow: 48, pronate: -90, wrist: 38 },
     leftLeg: { flex: -2, abduct: -5, rotate: 2, ankle: 4, invert: -8 },
-    rightLeg: { flex: 40, abduct: 62, rotate: 49, knee: 164, invert: 19 },
+    rightLeg: { flex: 40, abduct: 66, rotate: 49, knee: 167, invert: 19 },
     contacts: ['leftSole'],
     selfContacts: [
-      ['rightArch', { bone: ['left', 'thigh'], offset: [-0.069, -0.19, 0.012], normal: [-1, 0, 0] }],
+      ['rightArch', { bone: ['left', 'thigh'], offset: [-0.072, -0.155, 0.012], normal: [-1, 0, 0] }],
       ['leftPalm', 'rightPalm'],
       ['leftFingertips', 'rightFingertips'],
     ],

@@ -9,7 +9,7 @@ const twistLeft: Pose = { lumbar: { twist: 10 }, thoracic: { twist: 40 }, neck: 
 export const spineTwist: Clip = {
   id: 'spine-twist',
   base: seatedArmsWide,
-  camera: { azimuth: 16, elevation: 24 },
+  camera: { azimuth: 14, elevation: 13 },
   keyframes: [
     { ...twistLeft, holdSec: 0.6, transitionSec: 2.6 },
     { ...mirrorPose(seatedArmsWide, twistLeft), holdSec: 0.6, transitionSec: 2.6 },

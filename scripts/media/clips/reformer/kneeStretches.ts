@@ -3,19 +3,18 @@ import type { Clip, Pose } from '../../rig/format';
 import { quadruped } from '../basePoses';
 
 const kneesIn = extendPose(quadruped, {
-  pelvis: { pitch: 62 },
-  lumbar: { flex: 32 },
-  thoracic: { flex: 28 },
-  neck: { flex: 8 },
-  arms: { flex: 158, wrist: 51, protract: 8 },
-  legs: { flex: 96, knee: 120, ankle: 22, toes: 64 },
+  pelvis: { pitch: 49 },
+  lumbar: { flex: 40 },
+  thoracic: { flex: 26 },
+  neck: { flex: -8 },
+  arms: { flex: 142, wrist: 62, protract: 8 },
+  legs: { flex: 73, knee: 116, ankle: 25, toes: 66 },
   contacts: ['palms', 'toes'],
 });
 const kneesOut: Pose = {
-  pelvis: { pitch: 59 },
-  lumbar: { flex: 30 },
-  arms: { flex: 118, wrist: 86 },
-  legs: { flex: 40, knee: 65, ankle: 27, toes: 58 },
+  pelvis: { pitch: 51 },
+  arms: { flex: 117, wrist: 86 },
+  legs: { flex: 39, knee: 77, ankle: 29, toes: 58 },
 };
 
 /** A mat has no carriage, so the feet are pinned and the trunk travels as the hips and knees extend. */

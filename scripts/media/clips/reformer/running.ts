@@ -3,19 +3,18 @@ import type { Clip } from '../../rig/format';
 import { mirrorPose } from '../../rig/mirror';
 import { legsVertical } from '../pilates/poses';
 
-/** One knee is always bent, which distinguishes the clip from `ankle-pumps`. */
+/** The bent leg adds about half of its knee angle to its hip flexion, which keeps both ankles on one diagonal. */
 const leftHeelPress = extendPose(legsVertical, {
-  legs: { abduct: 0, rotate: 0 },
-  leftLeg: { flex: 62, knee: 2, ankle: 22, toes: 0 },
-  rightLeg: { flex: 114, knee: 92, ankle: -48, toes: -10 },
+  legs: { abduct: -1, rotate: 0 },
+  leftLeg: { flex: 66, knee: 0, ankle: 28, toes: 16 },
+  rightLeg: { flex: 83, knee: 40, ankle: -62, toes: -18 },
 });
 const rightHeelPress = mirrorPose(legsVertical, leftHeelPress);
 
 export const running: Clip = {
   id: 'running',
   base: legsVertical,
-  camera: { azimuth: 80, elevation: 12 },
-  posterSec: 1.2,
+  camera: { azimuth: 82, elevation: 10 },
   keyframes: [
     { ...leftHeelPress, breath: 'exhaled', holdSec: 0.1, transitionSec: 1.1 },
     { ...rightHeelPress, holdSec: 0.1, transitionSec: 1.1 },

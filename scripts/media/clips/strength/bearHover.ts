@@ -12,6 +12,6 @@ const hovering = extendPose(quadruped, {
 export const bearHover: Clip = {
   id: 'bear-hover',
   base: hovering,
-  camera: { azimuth: 86, elevation: 7 },
+  camera: { azimuth: 88, elevation: 3 },
   keyframes: [{ holdSec: 4.5 }],
 };

@@ -6,7 +6,7 @@ import { supineKneesBent } from '../basePoses';
 const kneesUp = extendPose(supineKneesBent, {
   pelvis: { pitch: -92 },
   neck: { flex: 9 },
-  arms: { abduct: 19, pronate: 89, wrist: -1 },
+  arms: { abduct: 15, pronate: 89, wrist: -1 },
   legs: { flex: 50, knee: 115, ankle: -27 },
 });
 const leftKneeOpen: Pose = {
@@ -17,7 +17,7 @@ const leftKneeOpen: Pose = {
 export const kneeFallouts: Clip = {
   id: 'knee-fallouts',
   base: kneesUp,
-  camera: { azimuth: 24, elevation: 42 },
+  camera: { azimuth: 40, elevation: 21 },
   posterSec: 2.1,
   keyframes: [
     { holdSec: 0.2, transitionSec: 1.9, breath: 'exhaled' },

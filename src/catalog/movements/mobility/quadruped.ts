@@ -117,7 +117,7 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Come to your forearms and slide your knees wide.',
     instructions: [
       'From hands and knees, lower onto your forearms with your elbows under your shoulders.',
-      'Slide your knees out to the edges of the mat, keeping each ankle behind its knee and your feet turned out.',
+      'Slide your knees out toward the edges of the mat, keeping each ankle behind its knee and your feet turned out.',
       'Inhale into your belly, with your back flat.',
       'Exhale and let your hips ease back a little, then stay and breathe.',
     ],

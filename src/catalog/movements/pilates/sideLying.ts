@@ -87,9 +87,9 @@ export const SIDE_LYING_MOVEMENTS: MovementDefinition[] = [
       'Lift from one hip into a high arc on one hand. It strengthens your waist and shoulder and stretches your whole top side.',
     setupCue: 'Sit on one hip, knees bent, propped on one hand.',
     instructions: [
-      'Sit on your left hip with your knees bent, your feet out to the side and your left hand on the mat beyond your shoulder.',
+      'Sit on your left hip with your knees bent, your feet out to the side and your left hand on the mat a little beyond your shoulder.',
       'Inhale, press into your left hand and straighten your legs to lift your hips.',
-      'Sweep your right arm overhead, so your right side makes one arc from feet to fingertips.',
+      'Sweep your right arm over your ear, so your right side makes one arc from feet to fingertips.',
       'Exhale, bend your knees and lower your hip softly as the arm returns.',
     ],
     cues: ['Lift your hips into a rainbow.', 'Push tall out of your supporting hand.', 'Lower softly.'],

@@ -56,8 +56,8 @@ export const QUADRUPED_MOVEMENTS: MovementDefinition[] = [
       'Hover with a round back while your knees stretch and bend, as if driving the carriage. It works your deep belly and thighs.',
     setupCue: 'On all fours, tuck your toes and round your back.',
     instructions: [
-      'From hands and knees, walk your hands one step forward and tuck your toes.',
-      'Round your back, look toward your thighs and lift both knees off the mat.',
+      'From hands and knees, move your hands one hand’s length forward and tuck your toes.',
+      'Round your back, look down at the mat and lift both knees off the mat.',
       'Inhale and press through your feet, straightening your legs partway, until your shoulders are over your wrists.',
       'Exhale and bend both knees in under you as your hips draw back. Your back keeps its curve.',
     ],

@@ -118,15 +118,15 @@ export const SUPINE_MOVEMENTS: MovementDefinition[] = [
     defaultSec: 40,
     metPerMin: 1.8,
     guidance:
-      'Pedal your feet against the ceiling, as in the reformer’s easy closing run. It loosens your ankles and lengthens your calves.',
+      'Flex and point your feet in turn, as in the reformer’s easy closing run. It loosens your ankles and lengthens your calves.',
     setupCue: 'Lie on your back and reach both legs up.',
     instructions: [
-      'Lie on your back with your arms by your sides and both legs reaching toward the ceiling.',
-      'Press one heel up and away with a long leg while the other knee bends toward you, toes pointed.',
+      'Lie on your back with your arms by your sides and both legs long, on a high diagonal.',
+      'Flex one foot and press its heel away, as you point the other foot and bend that knee a little.',
       'Switch legs smoothly with your feet close together, like a slow jog.',
       'Inhale for two steps and exhale for two, with your hips still.',
     ],
-    cues: ['Press one heel up, then the other.', 'Find an easy, even rhythm.', 'Keep your hips quiet.'],
+    cues: ['Press one heel away, then the other.', 'Find an easy, even rhythm.', 'Keep your hips quiet.'],
     commonMistakes: ['Swaying the hips from side to side.', 'Rushing so the ankles barely move.'],
     modifications: [
       'Easier: Keep both knees soft and put a cushion under your hips.',

@@ -21,7 +21,7 @@ export const STANDING_MOVEMENTS: MovementDefinition[] = [
     setupCue: 'Stand tall with your arms by your sides.',
     instructions: [
       'Stand with your feet hip-width apart and your arms by your sides.',
-      'Inhale and sweep your arms out and overhead until your palms meet.',
+      'Inhale and sweep your arms out and overhead until your palms meet, with your elbows soft.',
       'Lift your chest, look gently up toward your hands and stay for one full breath.',
       'Exhale and float your arms back down the same way.',
     ],
