@@ -24,6 +24,10 @@ export function useToday(): LocalDate {
   return useStore(useAppRuntime().dataStore, (state) => state.today);
 }
 
+export function useHasReminderSyncFailed(): boolean {
+  return useStore(useAppRuntime().dataStore, (state) => state.failedSyncNames.includes('syncReminders'));
+}
+
 export function useEntitlement(): EntitlementStatus {
   return useStore(useAppRuntime().entitlementStore);
 }

@@ -33,6 +33,8 @@ export interface AppRuntime {
   entitlementMonitor: EntitlementMonitor;
   noticeStore: NoticeStore;
   paywallStore: PaywallStore;
+  /** Runs the background syncs without their usual delay. */
+  startBackgroundSyncs(): void;
   /** Removes the subscriptions and closes the database. */
   stop(): Promise<void>;
 }
@@ -56,7 +58,15 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
     setEntitlementStatus(entitlementStore, status),
   );
   const dependencies = { ...services, databaseQueue, getEntitlement: entitlementStore.getState, refreshDerivedData };
-  const backgroundSyncs = createDebouncedTask(() => runBackgroundSyncs(dependencies), BACKGROUND_SYNC_DELAY_MS);
+  const backgroundSyncs = createDebouncedTask(async () => {
+    dataStore.setState({ failedSyncNames: await runBackgroundSyncs(dependencies) });
+  }, BACKGROUND_SYNC_DELAY_MS);
+
+  function startBackgroundSyncs(): void {
+    dataStore.setState({ failedSyncNames: [] });
+    backgroundSyncs.schedule();
+    backgroundSyncs.flush();
+  }
 
   function refreshDerivedData(): void {
     dataStore.setState({ today: getToday(), settings: readSettings(services.keyValueStore) });
@@ -87,11 +97,8 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
 
   const subscriptions: Unsubscribe[] = [
     entitlementStore.subscribe(refreshDerivedData),
-    services.watchService.subscribeToInbox(() => {
-      // A message can arrive in the background, where the delay would not elapse.
-      backgroundSyncs.schedule();
-      backgroundSyncs.flush();
-    }),
+    // A message can arrive in the background, where the delay would not elapse.
+    services.watchService.subscribeToInbox(startBackgroundSyncs),
     entitlementMonitor.stop,
     () => clearInterval(dateCheckTimer),
     () => appStateSubscription.remove(),
@@ -110,6 +117,7 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
     entitlementMonitor,
     noticeStore: createNoticeStore(),
     paywallStore: createPaywallStore(),
+    startBackgroundSyncs,
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return databaseQueue.close();

@@ -5,6 +5,7 @@ import { PROGRAMS } from '@/catalog';
 import { enableReminder } from '@/usecases/reminders/reminderSettings';
 import { syncReminders } from '@/usecases/reminders/syncReminders';
 
+import { silenceHandledFailures } from '../faults/faultInjection';
 import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
 import { completeSession, createTestDependencies } from '../testDependencies';
 import { saveTestRoutine } from '../testRoutine';
@@ -87,6 +88,40 @@ describe('the Reminders screen', () => {
 
     expect(getMovementSwitch()).toBeChecked();
     expect(await listNextTimes()).toHaveLength(2);
+  });
+});
+
+describe('a reminder that fails to schedule', () => {
+  const queryWarning = () => screen.queryByText('Your reminder couldn’t be set');
+
+  silenceHandledFailures();
+
+  beforeEach(async () => {
+    jest.spyOn(scheduler, 'schedule').mockRejectedValue(new Error('Injected failure'));
+    await turnOnMovementReminder();
+    await advanceTime(SYNC_DELAY_MS);
+  });
+
+  test('is reported', () => {
+    expect(queryWarning()).toBeOnTheScreen();
+  });
+
+  test('is reported again when the retry fails', async () => {
+    await pressControl('Try again');
+    expect(queryWarning()).toBeOnTheScreen();
+  });
+
+  test('is scheduled by a retry that succeeds', async () => {
+    scheduler.schedule.mockRestore();
+    await pressControl('Try again');
+    expect(await listNextTimes()).toEqual(['01-06 08:00', '01-08 08:00']);
+    expect(queryWarning()).toBeNull();
+  });
+
+  test('is not reported once it is turned off', async () => {
+    fireEvent(getMovementSwitch(), 'valueChange', false);
+    await advanceTime(0);
+    expect(queryWarning()).toBeNull();
   });
 });
 

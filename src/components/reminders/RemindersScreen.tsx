@@ -3,8 +3,8 @@ import { useQuery } from '@/hooks/useQuery';
 import { loadReminderSettings } from '@/usecases/reminders/reminderSettings';
 
 import { QueryView, Screen, ScreenTitle, Text, TopBar } from '../ui';
-import { PermissionDeniedCard } from './PermissionDeniedCard';
 import { ReminderEditor } from './ReminderEditor';
+import { ReminderWarning } from './ReminderWarning';
 
 export function RemindersScreen() {
   const query = useQuery(loadReminderSettings);
@@ -16,7 +16,7 @@ export function RemindersScreen() {
       <QueryView query={query}>
         {({ permission, reminders, programName }) => (
           <>
-            {permission === 'denied' && <PermissionDeniedCard />}
+            <ReminderWarning permission={permission} reminders={reminders} />
             <ReminderEditor
               title="Movement reminder"
               description="Skips days when you’ve already moved."
