@@ -48,7 +48,8 @@ export function SavedSessionCard({ plan, status }: SavedSession) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: 14 },
+  // Cards in one row share a height, and their buttons line up.
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 14, padding: 14 },
   startButton: { flexGrow: 6 },
   removeButton: { flexGrow: 1 },
 });
