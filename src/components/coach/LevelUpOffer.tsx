@@ -5,11 +5,13 @@ import { Button, Card, Column, IconBadge, Row, Text } from '@/components/ui';
 import { useQuery } from '@/hooks/useQuery';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useShowNotice } from '@/hooks/useShowNotice';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { acceptLevelOffer, dismissLevelOffer, loadLevelOffer } from '@/usecases/coach/levelOffer';
 
 /** Renders nothing unless the last three answers were "too easy" and there is a higher level. */
 export function LevelUpOffer() {
   const level = useQuery(loadLevelOffer).data;
+  const { isWide } = useWindowLayout();
   const runAction = useRunAction();
   const showNotice = useShowNotice();
   if (!level) return null;
@@ -21,8 +23,8 @@ export function LevelUpOffer() {
     });
 
   return (
-    <Card style={styles.card}>
-      <Row style={styles.message}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
+      <Row fill={isWide} style={styles.message}>
         <IconBadge icon="sprout-outline" tone="positive" />
         <Column fill gap="none">
           <Text variant="bodyStrong">Ready for a little more?</Text>
@@ -31,8 +33,13 @@ export function LevelUpOffer() {
           </Text>
         </Column>
       </Row>
-      <Row wrap style={styles.actions}>
-        <Button label={`Move to ${LEVEL_LABELS[level]}`} compact onPress={acceptOffer} style={styles.acceptButton} />
+      <Row wrap style={isWide && styles.wideActions}>
+        <Button
+          label={`Move to ${LEVEL_LABELS[level]}`}
+          compact
+          onPress={acceptOffer}
+          style={!isWide && styles.fullWidthButton}
+        />
         <Button label="Not yet" variant="secondary" compact onPress={() => runAction(dismissLevelOffer)} />
       </Row>
     </Card>
@@ -40,9 +47,9 @@ export function LevelUpOffer() {
 }
 
 const styles = StyleSheet.create({
-  // The buttons sit beside the message on a wide screen, and below it on a phone.
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14, padding: 14 },
-  message: { flexGrow: 20, flexShrink: 1, flexBasis: 300, gap: 14 },
-  actions: { flexGrow: 1, flexShrink: 1 },
-  acceptButton: { flexGrow: 1 },
+  card: { gap: 14, padding: 14 },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
+  message: { gap: 14 },
+  wideActions: { maxWidth: '55%' },
+  fullWidthButton: { flexGrow: 1 },
 });

@@ -10,6 +10,7 @@ import { ISO_WEEKDAYS } from '@/utils/localDate';
 
 /** Seven columns must fit the narrowest phone. */
 const MAX_FONT_SCALE = 1.4;
+const MAX_DISC_SIZE = 38;
 
 interface DayState {
   selectable: boolean;
@@ -107,7 +108,9 @@ const styles = StyleSheet.create({
   cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   disc: {
     width: '90%',
-    maxWidth: 38,
+    maxWidth: MAX_DISC_SIZE,
+    // Yoga applies `aspectRatio` before `maxWidth`, so the height needs its own limit.
+    maxHeight: MAX_DISC_SIZE,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
