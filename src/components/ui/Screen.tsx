@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardFillingWindow } from '@/hooks/useIsKeyboardFillingWindow';
 import { MAX_CONTENT_WIDTHS, SPACING, useTheme } from '@/theme';
 
 interface ScreenProps {
   children: ReactNode;
   /** Stays above the scrolling content. Usually a `TopBar`. */
   header?: ReactNode;
-  /** Stays below the scrolling content and above the keyboard. Usually the main button. */
+  /** Usually the main button. Stays below the scrolling content, and above a keyboard that leaves room for it. */
   footer?: ReactNode;
   /** Set to false when the content is a virtualized list. The content then gets side padding alone. */
   scrollable?: boolean;
@@ -19,10 +20,11 @@ interface ScreenProps {
 export function Screen({ children, header, footer, scrollable = true, width = 'text' }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isKeyboardFillingWindow = useIsKeyboardFillingWindow();
   const column = [styles.column, { maxWidth: MAX_CONTENT_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,
-    paddingBottom: insets.bottom,
+    paddingBottom: isKeyboardFillingWindow ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -43,7 +45,7 @@ export function Screen({ children, header, footer, scrollable = true, width = 't
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && !isKeyboardFillingWindow && <View style={[column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

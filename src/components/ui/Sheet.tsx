@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardFillingWindow } from '@/hooks/useIsKeyboardFillingWindow';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MOTION_DURATION_MS, RADII, SPACING, useTheme } from '@/theme';
 
@@ -31,7 +32,7 @@ interface SheetProps {
   title: string;
   /** Mounted only while the sheet is shown, so its state starts afresh each time. */
   children: ReactNode;
-  /** Stays below the scrolling content and above the keyboard. */
+  /** Stays below the scrolling content, and above a keyboard that leaves room for it. */
   footer?: ReactNode;
   /** Set to false when the content is a virtualized list. The sheet then takes the full height. */
   scrollable?: boolean;
@@ -66,6 +67,7 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
   const { colors, reducedMotion } = useTheme();
   const { isTablet } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const isKeyboardFillingWindow = useIsKeyboardFillingWindow();
 
   const entryProgress = useSharedValue(reducedMotion ? 1 : 0);
   useEffect(() => entryProgress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [entryProgress]);
@@ -80,7 +82,14 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.container, isTablet && styles.tabletContainer]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.container,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+        isTablet && styles.tabletContainer,
+      ]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sheetScrim }, scrimAnimation]}>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={handleScrimPress} style={styles.fill} />
       </Animated.View>
@@ -89,7 +98,7 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
         style={[
           styles.panel,
           { backgroundColor: colors.card, marginTop: insets.top + SPACING.md },
-          isTablet ? styles.tabletPanel : { paddingBottom: insets.bottom },
+          isTablet ? styles.tabletPanel : { paddingBottom: isKeyboardFillingWindow ? 0 : insets.bottom },
           !scrollable && styles.fill,
           panelAnimation,
         ]}
@@ -103,11 +112,12 @@ function SheetPanel({ onClose, title, children, footer, scrollable = true }: Omi
         {scrollable ? (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
+            {isKeyboardFillingWindow && footer}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isKeyboardFillingWindow && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
