@@ -6,6 +6,7 @@ import { getSessionIntensity } from '@/engines/plan';
 import { isPaused } from '@/engines/player';
 import { runIgnoringFailure } from '@/utils/logFailure';
 
+import { useIsAppActive } from '../useIsAppActive';
 import { AUDIO_PLAYER_OPTIONS } from './useChime';
 import { usePlayerState } from './usePlayerState';
 
@@ -16,12 +17,14 @@ const DUCKED_MUSIC_VOLUME = 0.35;
 export function usePlayerMusic(): (isDucked: boolean) => void {
   const run = usePlayerState((state) => state.run);
   const isAudible = usePlayerState((state) => state.soundOptions.music && !isPaused(state.playback));
+  const isAppActive = useIsAppActive();
   const [musicLoop] = useState(() => getMusicLoop(getSessionIntensity(run.steps)));
   const player = useAudioPlayer(musicLoop, AUDIO_PLAYER_OPTIONS);
 
+  // On return to the foreground, expo-audio on Android restarts a player despite pause(), hence `isAppActive`.
   useEffect(() => {
     runIgnoringFailure('Music playback', () => (isAudible ? playInLoop(player) : player.pause()));
-  }, [player, isAudible]);
+  }, [player, isAudible, isAppActive]);
 
   return useCallback((isDucked) => runIgnoringFailure('Music volume', () => setDucked(player, isDucked)), [player]);
 }
