@@ -26,7 +26,11 @@ export function RestoreBackupButton({ variant, onRestored }: RestoreBackupButton
   const [result, setResult] = useState<BackupParseResult | null>(null);
 
   function chooseFile() {
-    runAction(async (dependencies) => setResult(await pickBackup(dependencies)), 'That file couldn’t be opened.');
+    runAction(async (dependencies) => {
+      const pickResult = await pickBackup(dependencies);
+      // After a cancellation an open sheet stays, because iOS cannot dismiss it while it still presents the picker.
+      if (pickResult) setResult(pickResult);
+    }, 'That file couldn’t be opened.');
   }
 
   function confirmRestore(backup: Backup) {
