@@ -40,6 +40,6 @@ test('a direction mark keeps two Arabic-Indic numbers on their own sides of a se
 
 test('a direction mark keeps a range ascending', async () => {
   await renderInLocale('ar-EG');
-  await pressControl('Programs', 'tab');
+  await pressControl('Programs');
   expect(screen.getByText(/٧ days .+ [٠-٩]+\u200E–[٠-٩]+ min/)).toBeOnTheScreen();
 });

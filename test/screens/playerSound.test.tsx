@@ -6,7 +6,7 @@ import { getMovement } from '@/catalog';
 
 import { audioPlayers, playSound, setAudioModeAsync } from '../mocks/expoAudio';
 import { playVideo, videoPlayers } from '../mocks/expoVideo';
-import { advanceTime, pressControl, renderApp } from '../renderApp';
+import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
 import { renderPlayer } from '../renderPlayer';
 import { createTestDependencies } from '../testDependencies';
 import { createStep } from '../testRoutine';
@@ -70,6 +70,14 @@ test.each([
   expect(getMusicPlayer().playing).toBe(false);
 });
 
+test('the music of a paused run stays off when Android restarts it in the foreground', async () => {
+  await renderPlayer();
+  await setAppState('background');
+  getMusicPlayer().play();
+  await setAppState('active');
+  expect(getMusicPlayer().playing).toBe(false);
+});
+
 test('the Cues toggle silences the chimes and the voice', async () => {
   const { dependencies } = await renderPlayer();
   await pressControl('Cues', 'checkbox');
@@ -95,6 +103,13 @@ test('a screen reader hears each step once, and no tick', async () => {
     'Step 2 of 3: Glute bridge, 30 seconds',
     'Step 3 of 3: Knees to chest, 30 seconds',
   ]);
+});
+
+test('a screen reader hears the new length of an adjusted step', async () => {
+  await renderPlayer();
+  await pressControl('Adjust session');
+  await pressControl(/^Lengthen/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('45 seconds');
 });
 
 test('a session reaches its Summary when every video, audio, speech and haptic call fails', async () => {

@@ -78,6 +78,11 @@ test('stores a sound default', async () => {
   expect(readSettings(keyValueStore).soundDefaults).toEqual({ music: false, cues: false, haptics: true });
 });
 
+test('a switch has the label prop that the native control reads', async () => {
+  await openSettings();
+  expect(screen.getByRole('switch', { name: 'Cues' })).toHaveProp('accessibilityLabel', 'Cues');
+});
+
 test('declining Delete all data keeps the data', async () => {
   const { database } = await openSettings();
   await pressControl('Delete all data');
@@ -100,7 +105,7 @@ describe('restoring a backup', () => {
     await pressControl(/Backup and restore/);
     const tablesBefore = await dumpTables(dependencies.database);
     await pressControl('Restore a backup');
-    return { database: dependencies.database, tablesBefore };
+    return { ...dependencies, tablesBefore };
   }
 
   const EMPTY_HISTORY_TEXT = JSON.stringify({ ...JSON.parse(BACKUP_TEXT), logs: [] });
@@ -109,6 +114,13 @@ describe('restoring a backup', () => {
     const { database, tablesBefore } = await pickFileInSettings(BACKUP_TEXT.replace('"version": 1', '"version": 2'));
     expect(screen.getByText(/newer version of Sorrel. Update the app/)).toBeOnTheScreen();
     expect(await dumpTables(database)).toEqual(tablesBefore);
+  });
+
+  test('canceling the picker for another file keeps the explanation open', async () => {
+    const { fileService } = await pickFileInSettings('');
+    fileService.setPickedFile(null);
+    await pressControl('Choose another file');
+    expect(screen.getByText(/This file is empty/)).toBeOnTheScreen();
   });
 
   test('Cancel changes nothing', async () => {

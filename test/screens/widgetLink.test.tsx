@@ -14,7 +14,7 @@ async function tapWidget() {
 
 test('a widget opens Today from another tab’s detail screen, with nothing beneath it', async () => {
   await renderApp(await createTestDependencies());
-  await pressControl('Programs', 'tab');
+  await pressControl('Programs');
   await pressControl('See the program');
   await tapWidget();
   expect(screen).toHavePathname('/');
@@ -24,7 +24,7 @@ test('a widget opens Today from another tab’s detail screen, with nothing bene
 test('a second tap opens Today again', async () => {
   await renderApp(await createTestDependencies());
   await tapWidget();
-  await pressControl('Routines', 'tab');
+  await pressControl('Routines');
   await tapWidget();
   expect(screen).toHavePathname('/');
 });

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -7,6 +7,9 @@ import { RADII, SPACING, useTheme } from '@/theme';
 
 /** Five labels must fit across a small phone, as in the platforms' own tab bars. */
 const MAX_LABEL_FONT_SCALE = 1;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { routeName: string; title: string; icon: IconName }[] = [
   { routeName: 'index', title: 'Today', icon: 'white-balance-sunny' },
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_STEP_SEC, MIN_STEP_SEC } from '@/types/plan';
-import { formatDuration } from '@/utils/format';
+import { formatCount, formatDuration } from '@/utils/format';
 
 const INCREMENT_SEC = 15;
 
@@ -12,6 +13,7 @@ interface DurationStepperProps {
 }
 
 export function DurationStepper({ sec, onAdjust }: DurationStepperProps) {
+  useChangeAnnouncement(formatCount(sec, 'second'));
   return (
     <Row gap="xs">
       <IconButton
@@ -21,7 +23,7 @@ export function DurationStepper({ sec, onAdjust }: DurationStepperProps) {
         disabled={sec <= MIN_STEP_SEC}
         onPress={() => onAdjust(-INCREMENT_SEC)}
       />
-      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.duration}>
+      <Text variant="bodyStrong" align="center" style={styles.duration}>
         {formatDuration(sec)}
       </Text>
       <IconButton

@@ -1,4 +1,5 @@
 import { Column, IconButton, Row, Text } from '@/components/ui';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 
 /** The longest month name must fit beside the buttons on the narrowest phone. */
 const MAX_TITLE_FONT_SCALE = 1.2;
@@ -22,10 +23,11 @@ export function PeriodPager({
   hasNext,
   onShift,
 }: PeriodPagerProps) {
+  useChangeAnnouncement(title);
   return (
     // Top alignment keeps the buttons in one position when the title of the next period wraps.
     <Row gap="xs" align="flex-start">
-      <Column fill gap="none" justify="center" aria-live="polite" style={{ alignSelf: 'stretch' }}>
+      <Column fill gap="none" justify="center" style={{ alignSelf: 'stretch' }}>
         {overline !== undefined && (
           <Text variant="label" color="textSecondary">
             {overline}

@@ -69,6 +69,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
         icon="drag-horizontal-variant"
         label={`Reorder ${label}`}
         accessible={false}
+        importantForAccessibility="no"
         tabIndex={-1}
         variant="plain"
         onPressIn={drag}

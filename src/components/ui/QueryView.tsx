@@ -16,7 +16,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   const { colors } = useTheme();
   if (query.status === 'ready') return children(query.data);
   if (query.status === 'loading') {
-    return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+    return <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.accent} style={styles.spinner} />;
   }
   return (
     <EmptyState

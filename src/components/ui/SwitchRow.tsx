@@ -10,20 +10,19 @@ const THUMB_COLORS = { thumbColor: LIGHT_COLORS.card, activeThumbColor: LIGHT_CO
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
-          disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.positive }}
           {...THUMB_COLORS}
           ios_backgroundColor={colors.outline}
