@@ -1,6 +1,6 @@
 import type { FileService, PickedFile, SharedFile } from '@/services/files/FileService';
 
-export interface FakeFileService extends FileService {
+interface FakeFileService extends FileService {
   /** The files that were shared since the last call of deleteTemporaryFiles, oldest first. */
   sharedFiles: SharedFile[];
   /** Sets what the picker returns: a file with this text, this file, or null for a cancellation. */

@@ -1,6 +1,6 @@
 import { dumpTables } from './dumpTables';
 
-export function dumpKeyValues(keyValueStore) {
+function dumpKeyValues(keyValueStore) {
   return Object.fromEntries(keyValueStore.getAllKeys().map((key) => [key, keyValueStore.getString(key)]));
 }
 

@@ -4,13 +4,12 @@ import { useCallback } from 'react';
 import { RoutineEditorScreen } from '@/components/routines/RoutineEditorScreen';
 import { QueryScreen } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import type { Dependencies } from '@/usecases/Dependencies';
 import { loadRoutine } from '@/usecases/routines/loadRoutines';
 
 export default function RoutineRoute() {
   const { routineId } = useLocalSearchParams<{ routineId: string }>();
   // Loaded once, so that no reload can replace the editor and lose its draft.
-  const query = useTask(useCallback((dependencies: Dependencies) => loadRoutine(dependencies, routineId), [routineId]));
+  const query = useTask(useCallback((dependencies) => loadRoutine(dependencies, routineId), [routineId]));
   return (
     <QueryScreen query={query} subject="routine">
       {(routine) => <RoutineEditorScreen key={routine.id} routine={routine} />}

@@ -63,14 +63,9 @@ export async function selectLimitedRecords<Item>(
   return records.slice(0, maxCount);
 }
 
-/** Returns the valid fields of the first matching row, even if the row fails its schema. Null when no row matches. */
-export async function selectValidFields<Item>(
-  database: Database,
-  table: Table<Item>,
-  clause = '',
-  params: SqlValue[] = [],
-): Promise<Partial<Item> | null> {
-  const row = (await selectRows(database, table, clause, params)).at(0);
+/** Returns the valid fields of the first row, even if the row fails its schema. Null when the table is empty. */
+export async function selectValidFields<Item>(database: Database, table: Table<Item>): Promise<Partial<Item> | null> {
+  const row = (await selectRows(database, table, '', [])).at(0);
   if (!row) return null;
 
   const entries = table.fields.flatMap((field) => {

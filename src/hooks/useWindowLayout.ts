@@ -13,7 +13,7 @@ interface WindowLayout {
   /** True when two columns fit: on a tablet, and on a large phone in landscape. */
   isWide: boolean;
   /** True when large text on a narrow screen leaves no room for a picture beside it. */
-  isCramped: boolean;
+  hasLargeText: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
@@ -24,6 +24,6 @@ export function useWindowLayout(): WindowLayout {
     isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
     isLandscape: width > height,
     isWide: width >= MIN_WIDE_WIDTH,
-    isCramped: width / fontScale < MIN_SCALED_ROW_WIDTH,
+    hasLargeText: width / fontScale < MIN_SCALED_ROW_WIDTH,
   };
 }

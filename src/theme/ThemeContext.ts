@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { type Colors, LIGHT_COLORS } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
   /** Follows the system setting, also when it changes while the app is open. */

@@ -97,14 +97,16 @@ export class AppModel {
   startRun({ newRunId, planId, variant, source }) {
     if (source.kind === 'program') {
       const { state, currentDay } = this.getEnrollment(source.programId);
-      if (source.dayNumber === currentDay && state !== 'completed')
+      if (source.dayNumber === currentDay && state !== 'completed') {
         this.updateEnrollment(source.programId, { state: 'active' });
+      }
     }
 
     const initialProgress = { variant, stepIndex: 0, playedSec: 0 };
     const unfinishedRun = this.resumableRuns.findLast((run) => run.planId === planId);
-    if (unfinishedRun)
+    if (unfinishedRun) {
       return unfinishedRun.variant === variant ? unfinishedRun : Object.assign(unfinishedRun, initialProgress);
+    }
 
     const start = { startedAt: this.now, startDate: this.today, isFree: !this.premiumActive };
     this.data.runs.push({ id: newRunId, planId, source, isUnfinished: true, ...start, ...initialProgress });

@@ -26,8 +26,9 @@ export function AppProviders({ children }: { children: ReactNode }) {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (startup.status === 'failed')
+  if (startup.status === 'failed') {
     return <FailureScreen {...OPEN_FAILURE_TEXTS[startup.cause]} onRetry={startup.retry} />;
+  }
   return (
     <AppRuntimeContext value={startup.runtime}>
       <ThemedRoot>{children}</ThemedRoot>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { openMovement } from '@/components/movements/openMovement';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { Screen, ScreenTitle } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -7,7 +8,6 @@ import { SPACING } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
 import { MovementBrowser } from './MovementBrowser';
-import { openMovement } from './openMovement';
 
 const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 5;

@@ -32,7 +32,7 @@ interface MovementBrowserProps {
 
 /** The search field, the filters and the grid of stills. */
 export function MovementBrowser({ maxColumnCount, onSelect, title, addedMovementIds = [] }: MovementBrowserProps) {
-  const columnCount = useWindowLayout().isCramped ? 1 : maxColumnCount;
+  const columnCount = useWindowLayout().hasLargeText ? 1 : maxColumnCount;
   const premiumActive = usePremiumActive();
   const favoritesQuery = useQuery(loadFavoriteIds);
   const [queryText, setQueryText] = useState('');

@@ -18,7 +18,7 @@ interface HeroCardProps {
 
 /** A large card with a still: above the content on a phone, and beside it on a wide or a short screen. */
 export function HeroCard({ movementId, heading, children }: HeroCardProps) {
-  const { height, isWide, isTablet, isCramped } = useWindowLayout();
+  const { height, isWide, isTablet, hasLargeText } = useWindowLayout();
 
   if (isWide) {
     return (
@@ -34,7 +34,7 @@ export function HeroCard({ movementId, heading, children }: HeroCardProps) {
     );
   }
 
-  const hasTopStill = height >= MIN_HEIGHT_FOR_TOP_STILL || isCramped;
+  const hasTopStill = height >= MIN_HEIGHT_FOR_TOP_STILL || hasLargeText;
   return (
     <Card padding="none" style={styles.card}>
       {hasTopStill && <MovementStill movementId={movementId} style={styles.topStill} />}

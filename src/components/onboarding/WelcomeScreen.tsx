@@ -5,7 +5,7 @@ import { CoachPortrait } from '@/components/coach/CoachPortrait';
 import { Button, Column, Screen, Text } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-const PORTRAIT_HEIGHT_SHARE = 0.28;
+const PORTRAIT_HEIGHT_RATIO = 0.28;
 
 export function WelcomeScreen({ onStart }: { onStart(): void }) {
   const { height } = useWindowLayout();
@@ -19,7 +19,7 @@ export function WelcomeScreen({ onStart }: { onStart(): void }) {
       }
     >
       <Column align="center" justify="center" gap="md" style={styles.content}>
-        <CoachPortrait expression="welcoming" size={Math.round(height * PORTRAIT_HEIGHT_SHARE)} />
+        <CoachPortrait expression="welcoming" size={Math.round(height * PORTRAIT_HEIGHT_RATIO)} />
         <Column align="center">
           <Text variant="title" align="center">
             Welcome to Sorrel

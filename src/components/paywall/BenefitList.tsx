@@ -1,4 +1,5 @@
-import { Column, Icon, Row, Text } from '../ui';
+import { Column, Icon, Row, Text } from '@/components/ui';
+
 import { PREMIUM_BENEFITS } from './paywallText';
 
 export function BenefitList() {

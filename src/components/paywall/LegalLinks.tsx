@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button } from '../ui';
+import { Button } from '@/components/ui';
 
 export function LegalLinks() {
   return (

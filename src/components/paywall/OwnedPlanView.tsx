@@ -1,9 +1,9 @@
+import { Button, Card, Column, IconBadge, Row, Text } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
 import { useBilling } from '@/hooks/useBilling';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { isSubscription, type ProductId } from '@/types/entitlement';
 
-import { Button, Card, Column, IconBadge, Row, Text } from '../ui';
 import { BenefitList } from './BenefitList';
 import { LegalLinks } from './LegalLinks';
 import { PaywallLayout } from './PaywallLayout';

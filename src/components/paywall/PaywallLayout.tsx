@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MovementStill } from '@/components/movements/MovementStill';
+import { Column, Row, Screen, TopBar } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_CONTENT_WIDTHS, MEDIA_ASPECT_RATIO, RADII, SPACING } from '@/theme';
-
-import { MovementStill } from '../movements/MovementStill';
-import { Column, Row, Screen, TopBar } from '../ui';
 
 /** A low pose, which stays whole and clear of the close button when a short screen crops the still. */
 const HERO_POSE = { movementId: 'bird-dog', side: 'right' } as const;

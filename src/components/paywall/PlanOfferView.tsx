@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { Column, Text } from '@/components/ui';
 import { useBilling } from '@/hooks/useBilling';
 import { useProductListing } from '@/hooks/useProductListing';
 import { PAYWALL_REASONS, type ProductId } from '@/types/entitlement';
 
-import { Column, Text } from '../ui';
 import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';
 import { listPlanOffers, REASON_MESSAGES } from './paywallText';

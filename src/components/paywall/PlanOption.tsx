@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { BUTTON_HEIGHT, RADII, SPACING, useTheme } from '@/theme';
 
-import { Icon, Row, Text, Touchable } from '../ui';
 import type { PlanOffer } from './paywallText';
 
 interface PlanOptionProps {

@@ -1,10 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Button, Card, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { STORE_UNREACHABLE_MESSAGE } from '@/hooks/useBilling';
 import { BUTTON_HEIGHT, SPACING, useTheme } from '@/theme';
-
-import { Button, Card, Text } from '../ui';
 
 /** Takes the space of the three plans while they load, or, with `onRetry`, after they failed to. */
 export function PlansPlaceholder({ onRetry }: { onRetry?(): void }) {

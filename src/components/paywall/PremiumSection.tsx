@@ -1,9 +1,9 @@
+import { Icon, ListGroup, ListRow } from '@/components/ui';
 import { useEntitlement } from '@/hooks/useAppData';
 import { useBilling } from '@/hooks/useBilling';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useShowNotice } from '@/hooks/useShowNotice';
 
-import { Icon, ListGroup, ListRow } from '../ui';
 import { describeOwnedPlan } from './paywallText';
 
 /** Manage subscription is always listed: one on hold grants no Premium, and buying Lifetime cancels none. */

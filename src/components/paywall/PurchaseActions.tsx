@@ -1,7 +1,7 @@
+import { Button, Column, Row, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Billing } from '@/hooks/useBilling';
 
-import { Button, Column, Row, Text } from '../ui';
 import { LegalLinks } from './LegalLinks';
 import type { PlanOffer } from './paywallText';
 

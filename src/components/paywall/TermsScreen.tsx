@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 
+import { Button, Column, Screen, ScreenTitle, Text, TopBar } from '@/components/ui';
 import { FREE_RUNS_PER_WEEK } from '@/engines/access';
 import { TRIAL_DAY_COUNT } from '@/services/purchases/PurchaseService';
-
-import { Button, Column, Screen, ScreenTitle, Text, TopBar } from '../ui';
 
 const SECTIONS = [
   {

@@ -1,9 +1,8 @@
+import { Button, IconButton, Row, Text } from '@/components/ui';
 import { useBilling } from '@/hooks/useBilling';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { useVerificationNotice } from '@/hooks/useVerificationNotice';
 import { SPACING } from '@/theme';
-
-import { Button, IconButton, Row, Text } from '../ui';
 
 /** Shown while the store is unreachable and the cache cannot stand in for it. */
 export function VerificationNotice() {

@@ -22,11 +22,11 @@ const HEADER_HEIGHT = 84;
 /** The step display and the transport controls, which stay in view under the video. */
 const MAIN_CONTROLS_HEIGHT = 290;
 const SIDE_CONTROLS_WIDTH = 320;
-const MAX_VIDEO_WIDTH_SHARE = 0.62;
+const MAX_VIDEO_WIDTH_RATIO = 0.62;
 
 /** The video is above the controls on an upright phone, and beside them in landscape and on a tablet. */
 export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetName): void }) {
-  const { width, height, isTablet, isLandscape, isCramped } = useWindowLayout();
+  const { width, height, isTablet, isLandscape, hasLargeText } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const contentWidth = Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTHS.wide) - 2 * SPACING.md;
   const contentHeight = height - insets.top - insets.bottom - HEADER_HEIGHT;
@@ -41,14 +41,14 @@ export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetNam
   const controls = (
     <>
       <StepDisplay />
-      {!isCramped && transportControls}
+      {!hasLargeText && transportControls}
       <NextStepCard onOpenAdjust={() => onOpenSheet('adjust')} />
       <SoundToggles />
     </>
   );
 
   // Large text would push Pause and Skip out of view.
-  const footer = isCramped && transportControls;
+  const footer = hasLargeText && transportControls;
 
   if (!isTablet && !isLandscape) {
     return (
@@ -61,7 +61,7 @@ export function PlayerLayout({ onOpenSheet }: { onOpenSheet(name: PlayerSheetNam
     );
   }
 
-  const maxVideoWidth = Math.min(contentWidth * MAX_VIDEO_WIDTH_SHARE, contentWidth - SIDE_CONTROLS_WIDTH);
+  const maxVideoWidth = Math.min(contentWidth * MAX_VIDEO_WIDTH_RATIO, contentWidth - SIDE_CONTROLS_WIDTH);
   return (
     <Screen header={header} footer={footer} width="wide">
       <Column gap="lg" justify="center" style={styles.content}>

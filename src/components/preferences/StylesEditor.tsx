@@ -19,7 +19,7 @@ const DESCRIPTIONS: Record<Style, string> = {
 };
 
 export function StylesEditor({ preferences: { likedStyles, avoidedStyles }, onChange }: PreferenceEditorProps) {
-  const { isCramped } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
 
   function toggleLiked(style: Style) {
     onChange({
@@ -39,7 +39,7 @@ export function StylesEditor({ preferences: { likedStyles, avoidedStyles }, onCh
     <Column>
       {STYLES.map((style) => (
         <Card key={style} padding="sm">
-          <Row wrap={isCramped} justify="space-between" gap="xs">
+          <Row wrap={hasLargeText} justify="space-between" gap="xs">
             <Column gap="none" style={styles.text}>
               <Text variant="bodyStrong">{STYLE_LABELS[style]}</Text>
               <Text variant="small" color="textSecondary">

@@ -1,5 +1,5 @@
 import { CoachPortrait } from '@/components/coach/CoachPortrait';
-import { Column, StatTiles, Text } from '@/components/ui';
+import { Column, SectionLabel, StatTiles, Text } from '@/components/ui';
 import type { Program } from '@/types/program';
 import type { ProgramDetail } from '@/usecases/programs/loadProgramDetail';
 import { formatMinutes, formatNumber } from '@/utils/format';
@@ -39,9 +39,7 @@ export function ProgramCompletion({ program, completion: { activeMinutes, nextPr
       />
       {nextProgram && (
         <Column>
-          <Text role="heading" variant="label" color="textSecondary">
-            Where to next
-          </Text>
+          <SectionLabel>Where to next</SectionLabel>
           <ProgramRow status={nextProgram} />
         </Column>
       )}

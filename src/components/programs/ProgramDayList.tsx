@@ -1,6 +1,6 @@
 import { MovementStill } from '@/components/movements/MovementStill';
 import { STEP_STILL_WIDTH } from '@/components/steps/StepRow';
-import { Button, Column, Icon, ListGroup, ListRow, Row, Text } from '@/components/ui';
+import { Button, Column, Icon, ListGroup, ListRow, Row, SectionLabel } from '@/components/ui';
 import { estimateMinutes } from '@/engines/plan';
 import { getDayState, type ProgramDayState, type ProgramStatus } from '@/engines/programs';
 import type { ProgramDay } from '@/types/program';
@@ -25,9 +25,7 @@ export function ProgramDayList({ status, onSelect, onRestart }: ProgramDayListPr
   return (
     <Column gap={canRestart ? 'none' : 'sm'}>
       <Row wrap justify="space-between">
-        <Text role="heading" variant="label" color="textSecondary">
-          Day by day
-        </Text>
+        <SectionLabel>Day by day</SectionLabel>
         {canRestart && <Button label="Restart" icon="restart" variant="link" onPress={onRestart} />}
       </Row>
       <ListGroup>

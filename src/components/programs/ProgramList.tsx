@@ -1,33 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Grid, SectionLabel } from '@/components/ui';
 import type { ProgramStatus } from '@/engines/programs';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { ProgramRow, ProgramTile } from './ProgramLink';
 
-const GAP = 14;
 const MIN_FOUR_COLUMN_WIDTH = 1100;
 
 /** Rows on a phone, and a grid on a wide screen. Renders nothing when `statuses` is empty. */
 export function ProgramList({ title, statuses }: { title: string; statuses: ProgramStatus[] }) {
   const { isWide, width } = useWindowLayout();
   if (statuses.length === 0) return null;
-  const columnCount = width >= MIN_FOUR_COLUMN_WIDTH ? 4 : 3;
 
   return (
     <Column style={styles.list}>
-      <Text role="heading" variant="label" color="textSecondary">
-        {title}
-      </Text>
+      <SectionLabel>{title}</SectionLabel>
       {isWide ? (
-        <Row wrap gap="none" align="stretch" style={styles.grid}>
+        <Grid columnCount={width >= MIN_FOUR_COLUMN_WIDTH ? 4 : 3}>
           {statuses.map((status) => (
-            <View key={status.program.id} style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
-              <ProgramTile status={status} />
-            </View>
+            <ProgramTile key={status.program.id} status={status} />
           ))}
-        </Row>
+        </Grid>
       ) : (
         statuses.map((status) => <ProgramRow key={status.program.id} status={status} />)
       )}
@@ -36,7 +30,5 @@ export function ProgramList({ title, statuses }: { title: string; statuses: Prog
 }
 
 const styles = StyleSheet.create({
-  list: { gap: GAP },
-  grid: { margin: -GAP / 2 },
-  cell: { padding: GAP / 2 },
+  list: { gap: 14 },
 });

@@ -17,11 +17,13 @@ export function StartDayButton({ detail, day, onStart }: StartDayButtonProps) {
   const dayText = `day ${formatNumber(day.dayNumber)}`;
   const startDay = () => onStart(day);
 
-  if (detail.startedDayNumbers.includes(day.dayNumber))
+  if (detail.startedDayNumbers.includes(day.dayNumber)) {
     return <Button label={`Resume ${dayText}`} icon="play" onPress={startDay} />;
+  }
   if (detail.isLocked)
     return <Button label="Unlock with Premium" icon="lock-outline" onPress={() => openPaywall('program')} />;
-  if (getDayState(detail, day) === 'done')
+  if (getDayState(detail, day) === 'done') {
     return <Button label={`Replay ${dayText}`} icon="replay" onPress={startDay} />;
+  }
   return <Button label={`Start ${dayText}`} icon="play" onPress={startDay} />;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { STYLE_LABELS } from '@/catalog/labels';
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Row, SectionLabel, Text } from '@/components/ui';
 import type { WeekSummary } from '@/engines/progress';
 import { type ColorName, RADII, useTheme } from '@/theme';
 import type { Style } from '@/types/movement';
@@ -23,9 +23,7 @@ export function StyleMix({ styleMix }: Pick<WeekSummary, 'styleMix'>) {
 
   return (
     <Column>
-      <Text role="heading" variant="label" color="textSecondary">
-        Your mix
-      </Text>
+      <SectionLabel>Your mix</SectionLabel>
       <View aria-hidden style={styles.bar}>
         {segments.map(({ style, activeMinutes, backgroundColor }) => (
           // A sum of flexGrow values below 1 leaves part of the bar empty, hence seconds.

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { Chip, ListGroup, ListRow, Sheet, SwitchRow } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { Reminder } from '@/types/reminder';
 import { disableReminder, enableReminder, setReminderTime } from '@/usecases/reminders/reminderSettings';
 import { formatClockTime } from '@/utils/clockTime';
 
-import { Chip, ListGroup, ListRow, Sheet, SwitchRow } from '../ui';
 import { TimeForm } from './TimeForm';
 import { WeekdayChips } from './WeekdayChips';
 

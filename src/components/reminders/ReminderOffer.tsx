@@ -1,12 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
+import { Button, Card, Column, IconBadge, Row, Text } from '@/components/ui';
 import { useReminderOffer } from '@/hooks/useReminderOffer';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { enableReminder } from '@/usecases/reminders/reminderSettings';
 
-import { Button, Card, Column, IconBadge, Row, Text } from '../ui';
 import { describeSchedule } from './describeSchedule';
 
 /** Offers a reminder once, at about the time of day of `sessionStartedAt`. */

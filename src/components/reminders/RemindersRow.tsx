@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
+import { ListRow } from '@/components/ui';
 import { useQuery } from '@/hooks/useQuery';
 import { loadReminderSettings, type ReminderSettings } from '@/usecases/reminders/reminderSettings';
 
-import { ListRow } from '../ui';
 import { describeSchedule } from './describeSchedule';
 
 export function RemindersRow() {

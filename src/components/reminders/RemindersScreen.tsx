@@ -1,8 +1,8 @@
+import { QueryView, Screen, ScreenTitle, Text, TopBar } from '@/components/ui';
 import { usePremiumActive } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import { loadReminderSettings } from '@/usecases/reminders/reminderSettings';
 
-import { QueryView, Screen, ScreenTitle, Text, TopBar } from '../ui';
 import { ReminderEditor } from './ReminderEditor';
 import { ReminderWarning } from './ReminderWarning';
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { Button, IndexPicker, Row } from '@/components/ui';
 import { useRetryExpiry } from '@/hooks/useRetryExpiry';
 import { listHourLabels, parseClockTime, toClockTime } from '@/utils/clockTime';
 import { formatTwoDigits } from '@/utils/format';
-
-import { Button, IndexPicker, Row } from '../ui';
 
 const MINUTES_PER_HOUR = 60;
 

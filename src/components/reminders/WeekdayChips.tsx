@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Chip, Column, ErrorText, Row } from '@/components/ui';
 import { useRunAction } from '@/hooks/useRunAction';
 import { SPACING } from '@/theme';
 import type { Reminder } from '@/types/reminder';
 import { toggleReminderWeekday } from '@/usecases/reminders/reminderSettings';
 import { formatWeekday } from '@/utils/format';
 import { ISO_WEEKDAYS } from '@/utils/localDate';
-
-import { Chip, Column, ErrorText, Row } from '../ui';
 
 export function WeekdayChips({ label, reminder }: { label: string; reminder: Reminder }) {
   const runAction = useRunAction();

@@ -20,12 +20,12 @@ const SAFETY_POINTS: { icon: IconName; title: string; text: string }[] = [
 ];
 
 export function SafetyNotice() {
-  const { isCramped } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   return (
     <Column gap="md">
       {SAFETY_POINTS.map(({ icon, title, text }) => (
         <Row key={title} gap="md" align="flex-start">
-          {!isCramped && <IconBadge icon={icon} />}
+          {!hasLargeText && <IconBadge icon={icon} />}
           <Column fill gap="xs">
             <Text variant="bodyStrong">{title}</Text>
             <Text color="textSecondary">{text}</Text>

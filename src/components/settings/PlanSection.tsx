@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
 import { CAUTION_LABELS, GOAL_LABELS, LEVEL_LABELS, STYLE_LABELS } from '@/catalog/labels';
+import { describeWeekdays } from '@/components/preferences/describeWeekdays';
 import { type QuestionId, QUESTIONS } from '@/components/preferences/questions';
 import { type IconName, ListGroup, ListRow } from '@/components/ui';
 import { useProfile } from '@/hooks/useAppData';
 import type { Preferences } from '@/types/profile';
-import { formatCount, formatWeekday } from '@/utils/format';
-import { DAYS_PER_WEEK, ISO_WEEKDAYS } from '@/utils/localDate';
+import { formatCount } from '@/utils/format';
 
 import { listHiddenMovements } from './listHiddenMovements';
 
@@ -23,7 +23,11 @@ const PREFERENCE_ROWS: Record<QuestionId, PreferenceRow> = {
     title: 'Session length',
     describeAnswer: ({ minutesPerDay }) => formatCount(minutesPerDay, 'minute'),
   },
-  days: { icon: 'calendar-blank-outline', title: 'Days', describeAnswer: describeDays },
+  days: {
+    icon: 'calendar-blank-outline',
+    title: 'Days',
+    describeAnswer: ({ preferredDays }) => describeWeekdays(preferredDays),
+  },
   styles: { icon: 'yoga', title: 'Styles', describeAnswer: describeStyles },
   level: { icon: 'stairs', title: 'Level', describeAnswer: ({ level }) => LEVEL_LABELS[level] },
   cautions: {
@@ -66,12 +70,6 @@ export function PlanSection() {
       />
     </ListGroup>
   );
-}
-
-function describeDays({ preferredDays }: Preferences): string {
-  const weekdays = ISO_WEEKDAYS.filter((weekday) => preferredDays.includes(weekday));
-  if (weekdays.length === DAYS_PER_WEEK) return 'Every day';
-  return weekdays.map((weekday) => formatWeekday(weekday, 'weekdayShort')).join(', ');
 }
 
 function describeStyles({ likedStyles, avoidedStyles }: Preferences): string {

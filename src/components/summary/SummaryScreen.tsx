@@ -11,17 +11,16 @@ import { useChime } from '@/hooks/player/useChime';
 import { useToday } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { Dependencies } from '@/usecases/Dependencies';
 import { loadRunSummary, type RunSummary } from '@/usecases/runs/loadRunSummary';
 import { formatMinutes, formatNumber } from '@/utils/format';
 
 import { FeedbackQuestion } from './FeedbackQuestion';
 import { MilestoneCard } from './MilestoneCard';
 
-const PORTRAIT_HEIGHT_SHARE = 0.21;
+const PORTRAIT_HEIGHT_RATIO = 0.21;
 
 export function SummaryScreen({ runId, playsChime }: { runId: string; playsChime: boolean }) {
-  const query = useQuery(useCallback((dependencies: Dependencies) => loadRunSummary(dependencies, runId), [runId]));
+  const query = useQuery(useCallback((dependencies) => loadRunSummary(dependencies, runId), [runId]));
   const playChime = useChime('session_end');
 
   useEffect(() => {
@@ -43,7 +42,7 @@ function SummaryContent({ run, log, streak, earnedMilestones, nextSessionDate }:
     <Screen footer={<Button label="Done" onPress={navigateBack} />}>
       <Column gap="md" justify="center" style={styles.content}>
         <Column align="center">
-          <CoachPortrait expression="celebrating" size={Math.round(height * PORTRAIT_HEIGHT_SHARE)} />
+          <CoachPortrait expression="celebrating" size={Math.round(height * PORTRAIT_HEIGHT_RATIO)} />
           <Column gap="none">
             <Text variant="title" align="center">
               Nicely done

@@ -1,18 +1,17 @@
 import { useCallback } from 'react';
 
-import { formatStyles } from '@/components/steps/formatStyles';
+import { describePlan } from '@/components/steps/describePlan';
 import { StepList } from '@/components/steps/StepList';
 import { Column, IconBadge, ListGroup, ListRow, QueryView, Sheet, Text } from '@/components/ui';
 import { calculateActiveMinutes } from '@/engines/player';
 import { useToday } from '@/hooks/useAppData';
 import { useQuery } from '@/hooks/useQuery';
 import type { LocalDate } from '@/types/common';
-import type { Dependencies } from '@/usecases/Dependencies';
 import { type DayDetail, loadDayDetail } from '@/usecases/today/loadDayDetail';
-import { formatDate, formatMinutes, formatNumber } from '@/utils/format';
+import { formatDate, formatMinutes } from '@/utils/format';
 
 export function DaySheet({ date, onClose }: { date: LocalDate; onClose(): void }) {
-  const query = useQuery(useCallback((dependencies: Dependencies) => loadDayDetail(dependencies, date), [date]));
+  const query = useQuery(useCallback((dependencies) => loadDayDetail(dependencies, date), [date]));
   return (
     <Sheet visible title={formatDate(date, 'weekdayMonthDay')} onClose={onClose}>
       <QueryView query={query}>{(detail) => <DayContent date={date} detail={detail} />}</QueryView>
@@ -48,7 +47,7 @@ function DayContent({ date, detail }: { date: LocalDate; detail: DayDetail }) {
       <Column gap="none">
         <Text variant="bodyStrong">{plan.title}</Text>
         <Text variant="small" color="textSecondary">
-          {formatNumber(plan.estMinutes)} min · {formatStyles(plan.steps)}
+          {describePlan(plan)}
         </Text>
         {date > today && (
           <Text variant="small" color="textSecondary">

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { formatStyles } from '@/components/steps/formatStyles';
+import { describePlan } from '@/components/steps/describePlan';
 import { StepList } from '@/components/steps/StepList';
 import { SwapSheet } from '@/components/steps/SwapSheet';
 import { Button, IconButton, QueryScreen, Screen, ScreenTitle, TopBar } from '@/components/ui';
@@ -10,15 +10,13 @@ import { useQuery } from '@/hooks/useQuery';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import { useStartRun } from '@/hooks/useStartRun';
-import type { Dependencies } from '@/usecases/Dependencies';
 import { isDailyPlanId } from '@/usecases/plans/dailyPlans';
 import { loadPlanPreview, type PlanPreview } from '@/usecases/plans/loadPlanPreview';
 import { swapPlanStep } from '@/usecases/plans/swapPlanStep';
 import type { RunSource } from '@/usecases/runs/resolveRunSource';
-import { formatNumber } from '@/utils/format';
 
 export function PlanPreviewScreen({ planId }: { planId: string }) {
-  const query = useQuery(useCallback((dependencies: Dependencies) => loadPlanPreview(dependencies, planId), [planId]));
+  const query = useQuery(useCallback((dependencies) => loadPlanPreview(dependencies, planId), [planId]));
   const { isClosing } = useCloseAtMidnight(isDailyPlanId(planId));
   if (isClosing) return null;
   return (
@@ -54,7 +52,7 @@ function PlanPreviewContent({ plan, isStarted }: PlanPreview) {
         />
       }
     >
-      <ScreenTitle title={plan.title} subtitle={`${formatNumber(plan.estMinutes)} min · ${formatStyles(plan.steps)}`} />
+      <ScreenTitle title={plan.title} subtitle={describePlan(plan)} />
       <StepList
         steps={plan.steps}
         renderAction={(step, stepIndex) =>

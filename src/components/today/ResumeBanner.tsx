@@ -24,7 +24,7 @@ export function ResumeBanner({ run }: { run: SessionRun }) {
   return (
     <Card style={[styles.banner, { backgroundColor: colors.tint }]}>
       <Row wrap justify="space-between">
-        <Column gap="none" style={styles.text}>
+        <Column gap="none" style={styles.shrink}>
           <Text variant="label" color="accent">
             Pick up where you left off
           </Text>
@@ -34,7 +34,7 @@ export function ResumeBanner({ run }: { run: SessionRun }) {
             {formatNumber(getRemainingMinutes(run))} min left
           </Text>
         </Column>
-        <Row wrap gap="md" style={styles.text}>
+        <Row wrap gap="md" style={styles.shrink}>
           <Button label="Resume" icon="play" compact onPress={() => router.navigate(`/player/${run.id}`)} />
           <Button label="Discard" variant="link" onPress={() => setIsConfirmingDiscard(true)} />
         </Row>
@@ -59,5 +59,5 @@ export function ResumeBanner({ run }: { run: SessionRun }) {
 
 const styles = StyleSheet.create({
   banner: { paddingVertical: 14 },
-  text: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
 });

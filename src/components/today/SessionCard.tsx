@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { HeroCard } from '@/components/movements/HeroCard';
-import { formatStyles } from '@/components/steps/formatStyles';
+import { describePlan } from '@/components/steps/describePlan';
 import { Button, Row, Text } from '@/components/ui';
 import { getCoverMovementId } from '@/engines/plan';
 import { useStartRun } from '@/hooks/useStartRun';
@@ -24,7 +24,7 @@ export function SessionCard({ session }: { session: PlannedSession }) {
         <>
           <Text variant="heading">{plan.title}</Text>
           <Text variant="small" color="textSecondary">
-            {formatNumber(plan.estMinutes)} min · {formatStyles(plan.steps)} · {formatNumber(kcalEstimate)}
+            {describePlan(plan)} · {formatNumber(kcalEstimate)}
             &nbsp;kcal&nbsp;approx.
           </Text>
         </>

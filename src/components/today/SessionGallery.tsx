@@ -2,11 +2,10 @@ import { useCallback } from 'react';
 
 import { findMovement } from '@/catalog';
 import { MovementTile } from '@/components/explore/MovementTile';
-import { openMovement } from '@/components/explore/openMovement';
+import { openMovement } from '@/components/movements/openMovement';
 import { Column, Grid, Text } from '@/components/ui';
 import { useQuery } from '@/hooks/useQuery';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { Dependencies } from '@/usecases/Dependencies';
 import { loadDayDetail } from '@/usecases/today/loadDayDetail';
 import type { TodayOverview } from '@/usecases/today/loadToday';
 import { formatDate } from '@/utils/format';
@@ -16,7 +15,7 @@ export function SessionGallery({ overview }: { overview: TodayOverview }) {
   const { isLandscape } = useWindowLayout();
   const isPendingToday = overview.session.status === 'planned' && overview.todaysLogs.length === 0;
   const date = isPendingToday ? overview.today : overview.nextSessionDate;
-  const query = useQuery(useCallback((dependencies: Dependencies) => loadDayDetail(dependencies, date), [date]));
+  const query = useQuery(useCallback((dependencies) => loadDayDetail(dependencies, date), [date]));
   const plan = query.data?.plan;
   if (!plan) return null;
 

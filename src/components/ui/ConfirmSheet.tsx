@@ -3,9 +3,7 @@ import { Column } from './Flex';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps {
-  visible: boolean;
-  title: string;
+interface ConfirmPromptProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -14,15 +12,29 @@ interface ConfirmSheetProps {
   onCancel(): void;
 }
 
-export function ConfirmSheet(props: ConfirmSheetProps) {
-  const { visible, title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm, onCancel } = props;
+interface ConfirmSheetProps extends ConfirmPromptProps {
+  visible: boolean;
+  title: string;
+}
+
+export function ConfirmSheet({ visible, title, ...promptProps }: ConfirmSheetProps) {
   return (
-    <Sheet visible={visible} title={title} onClose={onCancel}>
+    <Sheet visible={visible} title={title} onClose={promptProps.onCancel}>
+      <ConfirmPrompt {...promptProps} />
+    </Sheet>
+  );
+}
+
+/** The content of a `ConfirmSheet`, for a question inside a sheet that is already open. */
+export function ConfirmPrompt(props: ConfirmPromptProps) {
+  const { message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm, onCancel } = props;
+  return (
+    <>
       <Text color="textSecondary">{message}</Text>
       <Column>
         <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={onConfirm} />
         <Button label={cancelLabel} variant={destructive ? 'primary' : 'secondary'} onPress={onCancel} />
       </Column>
-    </Sheet>
+    </>
   );
 }

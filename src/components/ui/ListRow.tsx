@@ -7,10 +7,11 @@ import { type ColorName, SPACING, useTheme } from '@/theme';
 import { Card } from './Card';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps {
   title: string;
   description?: string;
   titleColor?: ColorName;
@@ -22,12 +23,12 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
   onPress?(): void;
 }
 
-export function ListRow({ title, description, titleColor, icon, leading, trailing, onPress, ...props }: ListRowProps) {
-  const { isCramped } = useWindowLayout();
+export function ListRow({ title, description, titleColor, icon, leading, trailing, onPress }: ListRowProps) {
+  const { hasLargeText } = useWindowLayout();
   const content = (
     <>
-      {icon && !isCramped && <Icon name={icon} color={titleColor ?? 'accent'} />}
-      {!isCramped && leading}
+      {icon && !hasLargeText && <Icon name={icon} color={titleColor ?? 'accent'} />}
+      {!hasLargeText && leading}
       <Column fill gap="none">
         <Text variant="bodyStrong" color={titleColor}>
           {title}
@@ -44,7 +45,7 @@ export function ListRow({ title, description, titleColor, icon, leading, trailin
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row} {...props}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );
@@ -55,11 +56,7 @@ export function ListGroup({ title, children }: { title?: string; children: React
   const { colors } = useTheme();
   return (
     <Column>
-      {title !== undefined && (
-        <Text role="heading" variant="label" color="textSecondary">
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionLabel>{title}</SectionLabel>}
       <Card padding="none">
         {Children.map(Children.toArray(children), (child, index) => (
           <Fragment>

@@ -22,7 +22,7 @@ interface OptionCardProps {
 /** One answer in a list of answers. */
 export function OptionCard({ role, title, description, selected, onPress, leading }: OptionCardProps) {
   const { colors } = useTheme();
-  const { isCramped } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   const selectedIcon = role === 'radio' ? 'radiobox-marked' : 'check-circle';
 
   return (
@@ -37,7 +37,7 @@ export function OptionCard({ role, title, description, selected, onPress, leadin
       ]}
     >
       <Row fill gap="xs">
-        {!isCramped && leading}
+        {!hasLargeText && leading}
         <Column gap="none" style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           {description !== undefined && (

@@ -1,7 +1,7 @@
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
-export { ConfirmSheet } from './ConfirmSheet';
+export { ConfirmPrompt, ConfirmSheet } from './ConfirmSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorText } from './ErrorText';
 export { Column, Row } from './Flex';
@@ -19,6 +19,7 @@ export { QueryScreen } from './QueryScreen';
 export { QueryView } from './QueryView';
 export { Screen } from './Screen';
 export { ScreenTitle } from './ScreenTitle';
+export { SectionLabel } from './SectionLabel';
 export { Sheet } from './Sheet';
 export { StatTiles } from './StatTiles';
 export { SwitchRow } from './SwitchRow';

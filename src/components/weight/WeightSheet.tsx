@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { formatRelativeDate } from '@/components/progress/formatProgress';
-import { Button, Column, Row, Sheet, Text, TextField } from '@/components/ui';
+import { Button, ConfirmPrompt, Row, Sheet, Text, TextField } from '@/components/ui';
 import { toDisplayWeight } from '@/engines/weight';
 import { useSettings, useToday } from '@/hooks/useAppData';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -32,11 +32,14 @@ export function WeightSheet({ entry, onClose }: WeightSheetProps) {
   function renderQuestion(title: string, message: string, confirmLabel: string, onConfirm: () => void) {
     return (
       <Sheet visible title={title} onClose={showForm}>
-        <Text color="textSecondary">{message}</Text>
-        <Column>
-          <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
-          <Button label="Keep editing" onPress={showForm} />
-        </Column>
+        <ConfirmPrompt
+          message={message}
+          confirmLabel={confirmLabel}
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={onConfirm}
+          onCancel={showForm}
+        />
       </Sheet>
     );
   }

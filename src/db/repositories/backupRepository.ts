@@ -16,7 +16,7 @@ import { runTable } from './runRepository';
 import { scheduleTable } from './scheduleRepository';
 import { weightTable } from './weightRepository';
 
-export type BackupRecords = Omit<Backup, 'exportedAt' | 'settings'>;
+type BackupRecords = Omit<Backup, 'exportedAt' | 'settings'>;
 
 /** Returns each table's valid records in insertion order, which breaks ties in some queries. */
 export async function readBackupRecords(database: Database): Promise<BackupRecords> {

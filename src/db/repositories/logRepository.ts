@@ -15,7 +15,7 @@ export const logTable = defineTable({
   booleanFields: ['guided'],
 });
 
-export interface LogTotals {
+interface LogTotals {
   sessionCount: number;
   activeMinutes: number;
 }

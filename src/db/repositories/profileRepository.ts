@@ -3,7 +3,7 @@ import { type Profile, profileSchema } from '@/types/profile';
 import type { Database } from '../Database';
 import { defineTable, selectFirstRecord, selectValidFields, upsertRecords } from '../table';
 
-export const profileTable = defineTable({
+const profileTable = defineTable({
   name: 'profiles',
   schema: profileSchema,
   jsonFields: ['goals', 'preferredDays', 'likedStyles', 'avoidedStyles', 'cautionAreas', 'hiddenMovementIds'],

@@ -8,17 +8,17 @@ import { readCoachFilters } from '@/storage/coachStorage';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 import { type CoachFilters, NO_COACH_FILTERS } from '@/types/coach';
 import type { SessionPlan } from '@/types/plan';
+import { createProfileKey } from '@/usecases/plans/dailyPlans';
 
 import type { RequestContext } from '../Dependencies';
 import { loadCoachContext } from './loadCoachContext';
-import { createProfileKey } from '../plans/dailyPlans';
 
-export interface StoredSuggestion extends Suggestion {
+interface StoredSuggestion extends Suggestion {
   draft: SessionPlan;
 }
 
 /** What the steps of one coach transaction share. */
-export interface CoachScope {
+interface CoachScope {
   database: Database;
   coachContext: CoachContext;
   filters: CoachFilters;

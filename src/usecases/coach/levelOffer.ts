@@ -3,9 +3,9 @@ import { findProfile, getStoredProfile } from '@/db/repositories/profileReposito
 import { getOfferedLevel, LEVEL_OFFER_ANSWER_COUNT } from '@/engines/plan';
 import { readLevelOfferDismissedAt, writeLevelOfferDismissedAt } from '@/storage/coachStorage';
 import type { Level } from '@/types/movement';
+import { savePreferences } from '@/usecases/profile/savePreferences';
 
 import type { Dependencies } from '../Dependencies';
-import { savePreferences } from '../profile/savePreferences';
 
 /** Returns the level to offer, or null. Only answers since the last level change and the last dismissal count. */
 export function loadLevelOffer(dependencies: Dependencies): Promise<Level | null> {

@@ -5,11 +5,11 @@ import { listMilestones } from '@/db/repositories/milestoneRepository';
 import { findPlan } from '@/db/repositories/planRepository';
 import type { CoachContext } from '@/engines/coach';
 import { listMilestoneProgress } from '@/engines/progress';
+import { getDailyPlanId, toPlannedSession } from '@/usecases/plans/dailyPlans';
+import { loadPlanRequest } from '@/usecases/plans/loadPlanRequest';
+import { loadStreak } from '@/usecases/streak/loadStreak';
 
 import type { RequestContext } from '../Dependencies';
-import { getDailyPlanId, toPlannedSession } from '../plans/dailyPlans';
-import { loadPlanRequest } from '../plans/loadPlanRequest';
-import { loadStreak } from '../streak/loadStreak';
 
 export async function loadCoachContext(database: Database, context: RequestContext): Promise<CoachContext> {
   const planRequest = await loadPlanRequest(database, context, context.today);

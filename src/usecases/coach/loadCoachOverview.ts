@@ -1,10 +1,10 @@
 import { countRemainingRerolls } from '@/engines/coach';
 import type { CoachFilters } from '@/types/coach';
 import type { SessionPlan } from '@/types/plan';
+import { listResumableRuns } from '@/usecases/runs/runExpiry';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { ensureSuggestion, loadCoachScope } from './currentSuggestion';
-import { listResumableRuns } from '../runs/runExpiry';
 
 export interface CoachOverview {
   /** Null when no session satisfies the filters and the profile. */

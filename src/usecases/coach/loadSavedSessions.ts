@@ -1,9 +1,9 @@
 import { listSavedPlans } from '@/db/repositories/planRepository';
 import { hasLockedStep } from '@/engines/access';
 import type { SessionPlan } from '@/types/plan';
+import { listResumableRuns } from '@/usecases/runs/runExpiry';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
-import { listResumableRuns } from '../runs/runExpiry';
 
 export interface SavedSession {
   plan: SessionPlan;

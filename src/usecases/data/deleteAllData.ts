@@ -1,8 +1,8 @@
 import { clearTables, purgeDeletedRows } from '@/db/eraseDatabase';
 import { ENTITLEMENT_CACHE_KEY } from '@/storage/entitlementStorage';
+import { clearWidgetsAndWatch } from '@/usecases/snapshot/publishSnapshot';
 
 import type { Dependencies } from '../Dependencies';
-import { clearWidgetsAndWatch } from '../snapshot/publishSnapshot';
 
 /**
  * Each step removes a copy of the user's data from outside the tables. clearWidgetsAndWatch writes to the key-value

@@ -1,10 +1,10 @@
 import { findPlan } from '@/db/repositories/planRepository';
 import type { SessionPlan } from '@/types/plan';
+import { applyExclusions, applyPlanExclusions } from '@/usecases/runs/applyExclusions';
+import { listResumableRuns } from '@/usecases/runs/runExpiry';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { ensureDailyPlan, getDailyPlanId } from './dailyPlans';
-import { applyExclusions, applyPlanExclusions } from '../runs/applyExclusions';
-import { listResumableRuns } from '../runs/runExpiry';
 
 export interface PlanPreview {
   /** Holds the steps that Start plays: those of the unfinished run when `isStarted`, and none that is excluded. */

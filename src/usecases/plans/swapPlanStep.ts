@@ -1,9 +1,9 @@
 import { findPlan, savePlan } from '@/db/repositories/planRepository';
 import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { swapStep } from '@/engines/plan';
+import { applyPlanExclusions } from '@/usecases/runs/applyExclusions';
 
 import { commitChange, type Dependencies, createRequestContext } from '../Dependencies';
-import { applyPlanExclusions } from '../runs/applyExclusions';
 
 interface SwapRequest {
   planId: string;

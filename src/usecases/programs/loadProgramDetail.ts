@@ -1,10 +1,10 @@
 import { findEnrollment } from '@/db/repositories/enrollmentRepository';
 import { getProgramLogTotals } from '@/db/repositories/logRepository';
 import type { ProgramStatus } from '@/engines/programs';
+import { listResumableRuns } from '@/usecases/runs/runExpiry';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { readProgramsOverview } from './loadPrograms';
-import { listResumableRuns } from '../runs/runExpiry';
 
 export interface ProgramDetail extends ProgramStatus {
   /** The days that have an unfinished run, which Start resumes. */

@@ -4,9 +4,9 @@ import { getLogTotals } from '@/db/repositories/logRepository';
 import { listMilestones } from '@/db/repositories/milestoneRepository';
 import { listMilestoneProgress, type MilestoneProgress, type ProgressTotals } from '@/engines/progress';
 import type { LocalDate } from '@/types/common';
+import { loadStreak } from '@/usecases/streak/loadStreak';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
-import { loadStreak } from '../streak/loadStreak';
 
 const RECENT_ENTRY_COUNT = 3;
 

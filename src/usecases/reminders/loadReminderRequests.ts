@@ -4,10 +4,10 @@ import { listRunsLoggedFrom } from '@/db/repositories/runRepository';
 import { planReminders } from '@/engines/reminders';
 import type { ReminderRequest } from '@/services/reminders/ReminderScheduler';
 import type { Reminder } from '@/types/reminder';
+import { loadRemainingFreeRuns } from '@/usecases/runs/freeQuota';
 
 import type { RequestContext } from '../Dependencies';
 import { findRemindedProgram, type RemindedProgram } from './findRemindedProgram';
-import { loadRemainingFreeRuns } from '../runs/freeQuota';
 
 type NotificationContent = Pick<ReminderRequest, 'title' | 'body' | 'route'>;
 

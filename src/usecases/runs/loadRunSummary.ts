@@ -5,11 +5,11 @@ import type { LocalDate } from '@/types/common';
 import type { WorkoutLog } from '@/types/log';
 import type { MilestoneKind } from '@/types/milestone';
 import type { SessionRun } from '@/types/run';
+import { loadStreak } from '@/usecases/streak/loadStreak';
 import { addDaysToDate } from '@/utils/localDate';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
 import { loadNextSessionDate } from './freeQuota';
-import { loadStreak } from '../streak/loadStreak';
 
 export interface RunSummary {
   run: SessionRun;

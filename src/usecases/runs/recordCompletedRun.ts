@@ -10,10 +10,10 @@ import { calculateKcal, calculateStreakContaining, listReachedMilestones } from 
 import { createRecordId } from '@/services/randomValues';
 import type { WorkoutLog } from '@/types/log';
 import type { SessionRun } from '@/types/run';
+import { loadStreakInput } from '@/usecases/streak/loadStreak';
 
 import type { RequestContext } from '../Dependencies';
 import { advanceEnrollment } from './programProgress';
-import { loadStreakInput } from '../streak/loadStreak';
 
 interface Completion {
   run: SessionRun;

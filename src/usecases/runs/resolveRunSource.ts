@@ -6,9 +6,9 @@ import { findRoutine } from '@/db/repositories/routineRepository';
 import { hasLockedStep, isLocked } from '@/engines/access';
 import type { PaywallReason } from '@/types/entitlement';
 import type { SessionPlan } from '@/types/plan';
+import { ensureDailyPlan } from '@/usecases/plans/dailyPlans';
 
 import type { RequestContext } from '../Dependencies';
-import { ensureDailyPlan } from '../plans/dailyPlans';
 
 /** What the user asks to play. */
 export type RunSource =

@@ -11,7 +11,7 @@ import { activateEnrollment } from './programProgress';
 import { type ResolvedPlan, resolveRunSource, type RunSource } from './resolveRunSource';
 import { listResumableRuns } from './runExpiry';
 
-export type StartRunResult =
+type StartRunResult =
   | { status: 'started'; runId: string }
   | { status: 'quota_exhausted' }
   | { status: 'premium_required'; reason: PaywallReason }

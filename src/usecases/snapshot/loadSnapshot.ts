@@ -2,12 +2,12 @@ import { findProfile } from '@/db/repositories/profileRepository';
 import { createEmptySnapshot, createSnapshot, SNAPSHOT_DAY_COUNT } from '@/engines/snapshot';
 import type { Snapshot } from '@/types/snapshot';
 import type { WatchLinkState } from '@/types/watch';
+import { ensureDailyPlans } from '@/usecases/plans/dailyPlans';
+import { loadNextSessionDate } from '@/usecases/runs/freeQuota';
+import { loadStreakInput } from '@/usecases/streak/loadStreak';
 import { addDaysToDate } from '@/utils/localDate';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
-import { ensureDailyPlans } from '../plans/dailyPlans';
-import { loadNextSessionDate } from '../runs/freeQuota';
-import { loadStreakInput } from '../streak/loadStreak';
 
 /**
  * Stores the plans that the snapshot announces, so that Today later shows the same ones.

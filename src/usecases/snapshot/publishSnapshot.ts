@@ -1,10 +1,10 @@
 import { createEmptySnapshot } from '@/engines/snapshot';
 import { ensureWatchLinkState, resetWatchLinkState } from '@/storage/watchLinkStorage';
 import type { Snapshot } from '@/types/snapshot';
+import { publishPhoneRun } from '@/usecases/watch/publishPhoneRun';
 
 import type { Dependencies } from '../Dependencies';
 import { loadSnapshot } from './loadSnapshot';
-import { publishPhoneRun } from '../watch/publishPhoneRun';
 
 /** Brings the widgets and the watch up to date with the database. */
 export async function publishSnapshot(dependencies: Dependencies): Promise<void> {

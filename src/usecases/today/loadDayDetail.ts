@@ -3,11 +3,11 @@ import { listRunsLoggedFrom } from '@/db/repositories/runRepository';
 import type { LocalDate } from '@/types/common';
 import type { SessionPlan } from '@/types/plan';
 import type { SessionRun } from '@/types/run';
+import { ensureDailyPlans } from '@/usecases/plans/dailyPlans';
+import { applyPlanExclusions } from '@/usecases/runs/applyExclusions';
+import { loadRemainingFreeRuns } from '@/usecases/runs/freeQuota';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
-import { ensureDailyPlans } from '../plans/dailyPlans';
-import { applyPlanExclusions } from '../runs/applyExclusions';
-import { loadRemainingFreeRuns } from '../runs/freeQuota';
 
 export interface DayDetail {
   completedRuns: SessionRun[];

@@ -9,15 +9,15 @@ import type { LocalDate } from '@/types/common';
 import type { WorkoutLog } from '@/types/log';
 import type { SessionPlan } from '@/types/plan';
 import type { SessionRun } from '@/types/run';
+import { ensureDailyPlan } from '@/usecases/plans/dailyPlans';
+import { loadPlanRequest } from '@/usecases/plans/loadPlanRequest';
+import { getStandardDraft } from '@/usecases/plans/selectPlanVariant';
+import { loadNextSessionDate, loadRemainingFreeRuns } from '@/usecases/runs/freeQuota';
+import { listResumableRuns } from '@/usecases/runs/runExpiry';
+import { loadStreakInput } from '@/usecases/streak/loadStreak';
 import { DAYS_PER_WEEK, getWeekStart, listDatesFrom } from '@/utils/localDate';
 
 import { createRequestContext, type Dependencies, type RequestContext } from '../Dependencies';
-import { ensureDailyPlan } from '../plans/dailyPlans';
-import { loadPlanRequest } from '../plans/loadPlanRequest';
-import { getStandardDraft } from '../plans/selectPlanVariant';
-import { loadNextSessionDate, loadRemainingFreeRuns } from '../runs/freeQuota';
-import { listResumableRuns } from '../runs/runExpiry';
-import { loadStreakInput } from '../streak/loadStreak';
 
 export interface PlannedSession {
   status: 'planned';

@@ -3,9 +3,9 @@ import { findRun } from '@/db/repositories/runRepository';
 import { ensureWatchLinkState } from '@/storage/watchLinkStorage';
 import type { SessionRun } from '@/types/run';
 import type { WatchCompletion } from '@/types/watch';
+import { recordCompletedRun } from '@/usecases/runs/recordCompletedRun';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
-import { recordCompletedRun } from '../runs/recordCompletedRun';
 
 /** Writes a completed run outside the quota, and its log. A repeat, or one from a deleted dataset, is ignored. */
 export async function recordWatchCompletion(dependencies: Dependencies, completion: WatchCompletion): Promise<void> {
