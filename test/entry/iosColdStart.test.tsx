@@ -10,15 +10,14 @@ import { readEntitlementCache } from '@/storage/entitlementStorage';
 import { PRODUCT_IDS } from '@/types/entitlement';
 import { enableReminder } from '@/usecases/reminders/reminderSettings';
 
-import { advanceTime, renderApp } from '../renderApp';
-import { completeSession, createTestDependencies } from '../testDependencies';
+import { renderApp, waitForBackgroundSyncs } from '../support/renderApp';
+import { completeSession, createTestDependencies } from '../support/testDependencies';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 // App finds the routes with Metro's require.context, so renderApp takes its place.
 jest.mock('@/App', () => ({ App: () => null }));
 
-const SYNC_DELAY_MS = 1000;
 const PROGRAM_ID = PROGRAMS[0].id;
 
 const notifee = installScriptedNotifeeModule('ios');
@@ -41,7 +40,7 @@ beforeEach(async () => {
   store.setSwitches({ ownedProductId: PRODUCT_IDS.lifetime });
 
   await renderApp(services);
-  await advanceTime(SYNC_DELAY_MS);
+  await waitForBackgroundSyncs();
 });
 
 test('the entitlement comes from StoreKit', () => {

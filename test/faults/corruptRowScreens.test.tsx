@@ -4,9 +4,9 @@ import { QUESTIONS } from '@/components/preferences/questions';
 import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { loadHistoryDetail, loadNewestHistoryEntries } from '@/usecases/progress/loadHistory';
 
-import { createPopulatedDevice } from '../populateDevice';
-import { pressControl, renderApp } from '../renderApp';
-import { silenceHandledFailures } from './faultInjection';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { pressControl, renderApp } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
 
 silenceHandledFailures();
 

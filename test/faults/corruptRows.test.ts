@@ -14,11 +14,11 @@ import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 import { importWatchCompletions } from '@/usecases/watch/importWatchCompletions';
 import { recordWeight } from '@/usecases/weight/recordWeight';
 
-import { dumpTables } from '../dumpTables';
-import { loadAllScreens } from '../loadAllScreens';
-import { createPopulatedDevice, markDoneOnWatch } from '../populateDevice';
-import { completeSession } from '../testDependencies';
-import { silenceHandledFailures } from './faultInjection';
+import { dumpTables } from '../support/dumpTables';
+import { loadAllScreens } from '../support/loadAllScreens';
+import { createPopulatedDevice, markDoneOnWatch } from '../support/populateDevice';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { completeSession } from '../support/testDependencies';
 
 silenceHandledFailures();
 

@@ -4,9 +4,9 @@ import { loadNewestHistoryEntries } from '@/usecases/progress/loadHistory';
 import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 import { importWatchCompletions } from '@/usecases/watch/importWatchCompletions';
 
-import { loadAllScreens } from '../loadAllScreens';
-import { createPopulatedDevice, markDoneOnWatch } from '../populateDevice';
-import { silenceHandledFailures } from './faultInjection';
+import { loadAllScreens } from '../support/loadAllScreens';
+import { createPopulatedDevice, markDoneOnWatch } from '../support/populateDevice';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
 
 silenceHandledFailures();
 

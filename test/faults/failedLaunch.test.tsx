@@ -6,12 +6,12 @@ import { screen } from 'expo-router/testing-library';
 
 import { SCHEMA_MIGRATIONS } from '@/db/migrations';
 
-import { dumpDeviceState } from '../deviceState';
-import { openTestDatabase } from '../openTestDatabase';
-import { createPopulatedDevice } from '../populateDevice';
-import { pressControl, renderApp } from '../renderApp';
-import { createTestServices } from '../testServices';
-import { silenceHandledFailures } from './faultInjection';
+import { dumpDeviceState } from '../support/deviceState';
+import { openTestDatabase } from '../support/openTestDatabase';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { pressControl, renderApp } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { createTestServices } from '../support/testServices';
 
 const SCHEMA_VERSION = SCHEMA_MIGRATIONS.length;
 

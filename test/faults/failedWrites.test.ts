@@ -1,7 +1,8 @@
-import { dumpDeviceState } from '../deviceState';
-import { createPopulatedDevice } from '../populateDevice';
-import { INJECTED_FAULT_MESSAGE, injectFault, silenceHandledFailures } from './faultInjection';
+import { INJECTED_FAULT_MESSAGE, injectFault } from './faultInjection';
 import { loadTargets, WRITING_USE_CASES } from './writingUseCases';
+import { dumpDeviceState } from '../support/deviceState';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
 
 jest.mock('@/services/randomValues', () => ({ ...jest.requireActual('@/services/randomValues'), createSeed: () => 1 }));
 

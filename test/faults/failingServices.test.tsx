@@ -1,11 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createPopulatedDevice } from '../populateDevice';
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { failService, silenceHandledFailures } from './faultInjection';
+import { failService } from './faultInjection';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { pressControl, renderApp, setAppState, waitForBackgroundSyncs } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
 
 const SERVICE_NAMES = ['widgetService', 'watchService', 'reminderScheduler'];
-const SYNC_DELAY_MS = 1000;
 
 silenceHandledFailures();
 
@@ -22,12 +22,12 @@ test.each(SERVICE_NAMES)('a failing %s holds back no other, and catches up in th
   const services = await createPopulatedDevice();
   const repairService = failService(services, serviceName);
   await renderApp(services);
-  await advanceTime(SYNC_DELAY_MS);
+  await waitForBackgroundSyncs();
   expect(listUpdatedServices(services)).toEqual(SERVICE_NAMES.filter((name) => name !== serviceName));
 
   repairService();
   await setAppState('active');
-  await advanceTime(SYNC_DELAY_MS);
+  await waitForBackgroundSyncs();
   expect(listUpdatedServices(services)).toEqual(SERVICE_NAMES);
 });
 
@@ -36,7 +36,7 @@ test('a session reaches its Summary when every widget, watch and notification ca
   for (const serviceName of SERVICE_NAMES) failService(services, serviceName);
   await renderApp(services);
   for (const label of ['Resume', 'Skip', 'Skip']) await pressControl(label);
-  await advanceTime(SYNC_DELAY_MS);
+  await waitForBackgroundSyncs();
   expect(screen.getByRole('heading', { name: 'Nicely done' })).toBeOnTheScreen();
 });
 

@@ -65,13 +65,3 @@ export async function fillDisk(database) {
   await database.execAsync('VACUUM; PRAGMA max_page_count = 1');
   return () => database.execAsync('PRAGMA max_page_count = 100000');
 }
-
-/** Hides the warnings that logFailure prints for handled faults, in each test of the calling file. */
-export function silenceHandledFailures() {
-  beforeEach(() => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-  });
-  afterEach(() => {
-    console.warn.mockRestore();
-  });
-}

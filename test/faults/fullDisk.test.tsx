@@ -3,12 +3,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { QUESTIONS } from '@/components/preferences/questions';
 import { findLogForRun } from '@/db/repositories/logRepository';
 
-import { createPopulatedDevice } from '../populateDevice';
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
-import { createTestDependencies } from '../testDependencies';
-import { createStep, saveTestRoutine } from '../testRoutine';
-import { fillDisk, silenceHandledFailures } from './faultInjection';
+import { fillDisk } from './faultInjection';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { renderPlayer } from '../support/renderPlayer';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { createTestDependencies } from '../support/testDependencies';
+import { createStep, saveTestRoutine } from '../support/testRoutine';
 
 silenceHandledFailures();
 

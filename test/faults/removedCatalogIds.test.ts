@@ -6,10 +6,10 @@ import { openRun } from '@/usecases/runs/openRun';
 import { startRun } from '@/usecases/runs/startRun';
 import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 
-import { dumpTables } from '../dumpTables';
-import { loadAllScreens } from '../loadAllScreens';
-import { createPopulatedDevice } from '../populateDevice';
-import { completeSession } from '../testDependencies';
+import { dumpTables } from '../support/dumpTables';
+import { loadAllScreens } from '../support/loadAllScreens';
+import { createPopulatedDevice } from '../support/populateDevice';
+import { completeSession } from '../support/testDependencies';
 
 const RENAME_STEPS_SQL = `SET steps = replace(steps, '"movementId":"', '"movementId":"removed-')`;
 const LAST_DAY_NUMBER = findProgram('open-hips').days.length;

@@ -38,11 +38,11 @@ import { importWatchCompletions } from '@/usecases/watch/importWatchCompletions'
 import { recordWeight } from '@/usecases/weight/recordWeight';
 import { removeWeight } from '@/usecases/weight/removeWeight';
 
-import { BACKUP } from '../backupFixture';
-import { loadAllScreens } from '../loadAllScreens';
-import { createPopulatedDevice, markDoneOnWatch } from '../populateDevice';
-import { TEST_PREFERENCES } from '../testDependencies';
-import { createStep, ROUTINE_SOURCE } from '../testRoutine';
+import { BACKUP } from '../support/backupFixture';
+import { loadAllScreens } from '../support/loadAllScreens';
+import { createPopulatedDevice, markDoneOnWatch } from '../support/populateDevice';
+import { TEST_PREFERENCES } from '../support/testDependencies';
+import { createStep, ROUTINE_SOURCE } from '../support/testRoutine';
 
 const PAUSED_PROGRAM_DAY = { kind: 'program', programId: 'open-hips', dayNumber: 3 };
 const ROUTINE_DRAFT = { name: 'Morning', steps: [createStep('cat-cow')] };

@@ -8,7 +8,7 @@ import { openRun } from '@/usecases/runs/openRun';
 import { saveRunProgress } from '@/usecases/runs/saveRunProgress';
 import { startRun } from '@/usecases/runs/startRun';
 
-import { ROUTINE_SOURCE } from '../testRoutine';
+import { ROUTINE_SOURCE } from '../support/testRoutine';
 
 export const PROGRAM_IDS = ['first-steps', 'open-hips'];
 

@@ -3,8 +3,6 @@ import fc from 'fast-check';
 import { CAUTION_AREAS, GOALS, LEVELS, STYLES } from '@/types/movement';
 import { MINUTES_PER_DAY_OPTIONS } from '@/types/profile';
 
-import { createTestDependencies } from '../testDependencies';
-import { saveTestRoutine } from '../testRoutine';
 import { AppModel } from './AppModel';
 import {
   changeTimeZone,
@@ -26,6 +24,8 @@ import {
 } from './editActions';
 import { expectAppToMatchModel } from './expectAppToMatchModel';
 import { discardSession, PROGRAM_IDS, resumeSession, startSession } from './sessionActions';
+import { createTestDependencies } from '../support/testDependencies';
+import { saveTestRoutine } from '../support/testRoutine';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 25);
 const MAX_COMMAND_COUNT = 50;

@@ -5,9 +5,9 @@ import { loadCoachOverview } from '@/usecases/coach/loadCoachOverview';
 import { setCoachFilters } from '@/usecases/coach/setCoachFilters';
 import { setPlanSaved } from '@/usecases/coach/setPlanSaved';
 
-import { completeRatedSessions } from '../completeRatedSessions';
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { completeRatedSessions } from '../support/completeRatedSessions';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 async function openCoach(dependencies) {
   await renderApp(dependencies);

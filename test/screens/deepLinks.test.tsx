@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs';
 
 import { screen } from 'expo-router/testing-library';
 
-import { videoPlayers } from '../mocks/expoVideo';
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
-import { createTestServices } from '../testServices';
+import { videoPlayers } from '../jest/mocks/expoVideo';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
+import { createTestServices } from '../support/testServices';
 
 const PUBLIC_PATHS = ['/privacy', '/safety', '/terms'];
 

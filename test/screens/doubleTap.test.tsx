@@ -3,9 +3,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { listUnfinishedRuns } from '@/db/repositories/runRepository';
 import { pauseProgram } from '@/usecases/programs/updateEnrollment';
 
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
-import { completeSession, createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { renderPlayer } from '../support/renderPlayer';
+import { completeSession, createTestDependencies } from '../support/testDependencies';
 
 let timestamp = 0;
 

@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { PRODUCT_IDS } from '@/types/entitlement';
 
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp, setAppState } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { createTestDependencies } from '../support/testDependencies';
 
 const VERIFICATION_MESSAGE = 'Couldn’t verify purchase; try Restore';
 const QUOTA_TEXT = /free sessions left/;
@@ -16,8 +17,9 @@ function launchApp(switches, path = '/') {
   return renderApp(device, path);
 }
 
+silenceHandledFailures();
+
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   device = await createTestDependencies();
   store = device.purchaseService;
 });

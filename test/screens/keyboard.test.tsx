@@ -1,8 +1,8 @@
 import { act, screen, within } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Dimensions, Modal, ScrollView } from 'react-native';
 
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 const PORTRAIT_REMAINING_HEIGHT = 400;
 const LANDSCAPE_REMAINING_HEIGHT = 180;

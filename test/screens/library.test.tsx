@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { findProfile } from '@/db/repositories/profileRepository';
 import { loadFavoriteIds } from '@/usecases/library/favorites';
 
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 test('the empty state clears the search and the filters', async () => {
   await renderApp(await createTestDependencies(), '/explore');

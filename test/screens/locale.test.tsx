@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { startRun } from '@/usecases/runs/startRun';
 
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), getLocales: jest.fn() }));
 

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { findProfile } from '@/db/repositories/profileRepository';
 
-import { pressControl, renderApp } from '../renderApp';
-import { createTestServices } from '../testServices';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestServices } from '../support/testServices';
 
 async function openQuestion(services, questionIndex) {
   await renderApp(services);

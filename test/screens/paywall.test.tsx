@@ -4,8 +4,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readEntitlementCache } from '@/storage/entitlementStorage';
 import { PRODUCT_IDS } from '@/types/entitlement';
 
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { completeSession, createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { completeSession, createTestDependencies } from '../support/testDependencies';
 
 let device;
 let store;
@@ -24,8 +25,9 @@ async function pressStartWithoutQuota() {
   await pressControl('Start');
 }
 
+silenceHandledFailures();
+
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   device = await createTestDependencies();
   store = device.purchaseService;
 });

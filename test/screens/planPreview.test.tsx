@@ -6,8 +6,8 @@ import { setPlanSaved } from '@/usecases/coach/setPlanSaved';
 import { setMovementHidden } from '@/usecases/profile/setMovementHidden';
 import { startRun } from '@/usecases/runs/startRun';
 
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp, setAppState } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 async function openFirstStep() {
   fireEvent.press(screen.getAllByRole('button', { name: /\d:\d\d/ })[0]);

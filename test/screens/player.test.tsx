@@ -4,11 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { findLogForRun } from '@/db/repositories/logRepository';
 import { findRun } from '@/db/repositories/runRepository';
 
-import { videoPlayers } from '../mocks/expoVideo';
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
-import { createTestDependencies } from '../testDependencies';
-import { createStep } from '../testRoutine';
+import { videoPlayers } from '../jest/mocks/expoVideo';
+import { advanceTime, pressControl, renderApp, setAppState } from '../support/renderApp';
+import { renderPlayer } from '../support/renderPlayer';
+import { createTestDependencies } from '../support/testDependencies';
+import { createStep } from '../support/testRoutine';
 
 const mockKeepAwake = { holderCount: 0 };
 

@@ -4,12 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getMovement } from '@/catalog';
 
-import { audioPlayers, playSound, setAudioModeAsync } from '../mocks/expoAudio';
-import { playVideo, videoPlayers } from '../mocks/expoVideo';
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
-import { createTestDependencies } from '../testDependencies';
-import { createStep } from '../testRoutine';
+import { audioPlayers, playSound, setAudioModeAsync } from '../jest/mocks/expoAudio';
+import { playVideo, videoPlayers } from '../jest/mocks/expoVideo';
+import { advanceTime, pressControl, renderApp, setAppState } from '../support/renderApp';
+import { renderPlayer } from '../support/renderPlayer';
+import { createTestDependencies } from '../support/testDependencies';
+import { createStep } from '../support/testRoutine';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 

@@ -4,9 +4,9 @@ import { captureRef } from 'react-native-view-shot';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 
 import { createSampleBackup } from '../../dev/sample/sampleBackup';
-import { BACKUP } from '../backupFixture';
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { BACKUP } from '../support/backupFixture';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'cG5n') }));
 

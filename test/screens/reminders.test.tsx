@@ -5,12 +5,11 @@ import { PROGRAMS } from '@/catalog';
 import { enableReminder } from '@/usecases/reminders/reminderSettings';
 import { syncReminders } from '@/usecases/reminders/syncReminders';
 
-import { silenceHandledFailures } from '../faults/faultInjection';
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { completeSession, createTestDependencies } from '../testDependencies';
-import { saveTestRoutine } from '../testRoutine';
+import { advanceTime, pressControl, renderApp, setAppState, waitForBackgroundSyncs } from '../support/renderApp';
+import { silenceHandledFailures } from '../support/silenceHandledFailures';
+import { completeSession, createTestDependencies } from '../support/testDependencies';
+import { saveTestRoutine } from '../support/testRoutine';
 
-const SYNC_DELAY_MS = 1000;
 const STARTER_PROGRAM = PROGRAMS.find(({ tier }) => tier === 'starter');
 
 let device;
@@ -25,7 +24,7 @@ async function turnOnMovementReminder() {
 }
 
 async function listNextTimes() {
-  await advanceTime(SYNC_DELAY_MS);
+  await waitForBackgroundSyncs();
   const notifications = scheduler.listPendingNotifications().slice(0, 2);
   return notifications.map(({ timestamp }) => lightFormat(timestamp, 'MM-dd HH:mm'));
 }
@@ -44,7 +43,7 @@ beforeEach(async () => {
 describe('the Reminders screen', () => {
   test('requests no permission until a reminder is turned on', async () => {
     await renderApp(device, '/settings/reminders');
-    await advanceTime(SYNC_DELAY_MS);
+    await waitForBackgroundSyncs();
     expect(await scheduler.getPermission()).toBe('undetermined');
   });
 
@@ -99,7 +98,7 @@ describe('a reminder that fails to schedule', () => {
   beforeEach(async () => {
     jest.spyOn(scheduler, 'schedule').mockRejectedValue(new Error('Injected failure'));
     await turnOnMovementReminder();
-    await advanceTime(SYNC_DELAY_MS);
+    await waitForBackgroundSyncs();
   });
 
   test('is reported', () => {

@@ -2,9 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { loadRoutines } from '@/usecases/routines/loadRoutines';
 
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
-import { saveTestRoutine } from '../testRoutine';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
+import { saveTestRoutine } from '../support/testRoutine';
 
 async function renderEditor() {
   const dependencies = await createTestDependencies();
@@ -36,7 +36,7 @@ test('the running total follows a typed duration', async () => {
 test.each([
   ['Name', 'a'.repeat(41), 'Keep the name to 40 characters or fewer.'],
   ['Seconds for Glute bridge', '301', 'Enter 15 to 300 seconds.'],
-])('a broken limit of "%s" gets a message and keeps the draft', async (label, text, expectedMessage) => {
+])('an exceeded limit of "%s" gets a message and keeps the draft', async (label, text, expectedMessage) => {
   await renderEditor();
   typeText(label, text);
   await pressControl('Save');

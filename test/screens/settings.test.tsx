@@ -6,10 +6,10 @@ import { findProfile } from '@/db/repositories/profileRepository';
 import { readSettings } from '@/storage/settingsStorage';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 
-import { BACKUP, BACKUP_TEXT } from '../backupFixture';
-import { dumpTables } from '../dumpTables';
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { BACKUP, BACKUP_TEXT } from '../support/backupFixture';
+import { dumpTables } from '../support/dumpTables';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 async function openSettings() {
   const dependencies = await createTestDependencies();

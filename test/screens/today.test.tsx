@@ -6,8 +6,8 @@ import { listUnfinishedRuns } from '@/db/repositories/runRepository';
 import { setMovementHidden } from '@/usecases/profile/setMovementHidden';
 import { startRun } from '@/usecases/runs/startRun';
 
-import { advanceTime, pressControl, renderApp, setAppState } from '../renderApp';
-import { completeSession, createTestDependencies, playRunToEnd } from '../testDependencies';
+import { advanceTime, pressControl, renderApp, setAppState } from '../support/renderApp';
+import { completeSession, createTestDependencies, playRunToEnd } from '../support/testDependencies';
 
 test('an open app rolls over at midnight', async () => {
   const dependencies = await createTestDependencies({ time: '2027-01-04T23:59' });

@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { parseBackup } from '@/engines/backup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 
-import { BACKUP_TEXT } from '../backupFixture';
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { BACKUP_TEXT } from '../support/backupFixture';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 /** Returns a backup of a release with other movements, another program, and more days in a known program. */
 function createBackupOfAnotherCatalog() {

@@ -4,8 +4,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { listWeightEntriesFrom } from '@/db/repositories/weightRepository';
 import { recordWeight } from '@/usecases/weight/recordWeight';
 
-import { pressControl, renderApp } from '../renderApp';
-import { createTestDependencies } from '../testDependencies';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createTestDependencies } from '../support/testDependencies';
 
 jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), getLocales: jest.fn() }));
 

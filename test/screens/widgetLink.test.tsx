@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
-import { advanceTime, pressControl, renderApp } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
-import { createTestDependencies } from '../testDependencies';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { renderPlayer } from '../support/renderPlayer';
+import { createTestDependencies } from '../support/testDependencies';
 
 async function tapWidget() {
   const [, urlListener] = Linking.addEventListener.mock.lastCall;

@@ -7,7 +7,7 @@ import { readSettings } from '@/storage/settingsStorage';
 import { ensureWatchLinkState } from '@/storage/watchLinkStorage';
 import { readCachedEntitlement } from '@/usecases/entitlement/readCachedEntitlement';
 
-import { loadAllScreens } from '../loadAllScreens';
+import { loadAllScreens } from '../support/loadAllScreens';
 
 /** Holds one directory for each app version. */
 export const FIXTURES_DIRECTORY = path.join(__dirname, '../fixtures/upgrades');

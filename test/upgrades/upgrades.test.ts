@@ -10,10 +10,10 @@ import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { cleanUpAtLaunch } from '@/usecases/cleanUpAtLaunch';
 import { openRun } from '@/usecases/runs/openRun';
 
-import { loadKeyValues } from '../deviceState';
-import { openTestDatabase } from '../openTestDatabase';
-import { createTestDependencies, playRunToEnd } from '../testDependencies';
 import { FIXTURES_DIRECTORY, getFixturePaths, loadUserFacts } from './upgradeFixtures';
+import { loadKeyValues } from '../support/deviceState';
+import { openTestDatabase } from '../support/openTestDatabase';
+import { createTestDependencies, playRunToEnd } from '../support/testDependencies';
 
 const APP_VERSIONS = readdirSync(FIXTURES_DIRECTORY).filter((name) => !name.startsWith('.'));
 /** The position of `user_version` in the header of a SQLite file. */

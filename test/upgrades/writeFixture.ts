@@ -3,11 +3,11 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { openDatabaseQueue } from '@/db/DatabaseQueue';
 import { exportBackup } from '@/usecases/backup/exportBackup';
 
-import appConfig from '../../app.json';
-import { dumpDeviceState, loadDeviceState } from '../deviceState';
-import { openTestDatabase } from '../openTestDatabase';
-import { createPopulatedDevice } from '../populateDevice';
 import { getFixturePaths, loadUserFacts } from './upgradeFixtures';
+import appConfig from '../../app.json';
+import { dumpDeviceState, loadDeviceState } from '../support/deviceState';
+import { openTestDatabase } from '../support/openTestDatabase';
+import { createPopulatedDevice } from '../support/populateDevice';
 
 function writeJsonFile(filePath, value) {
   writeFileSync(filePath, `${JSON.stringify(value, null, 2)}\n`);

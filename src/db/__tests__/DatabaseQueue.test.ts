@@ -1,4 +1,4 @@
-import { openTestDatabase } from '../../../test/openTestDatabase';
+import { openTestDatabase } from '../../../test/support/openTestDatabase';
 import { openDatabaseQueue } from '../DatabaseQueue';
 import { listFavorites, saveFavorite } from '../repositories/favoriteRepository';
 

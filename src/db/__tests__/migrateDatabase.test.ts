@@ -1,5 +1,5 @@
-import { dumpTables } from '../../../test/dumpTables';
-import { completeSession, createTestDependencies } from '../../../test/testDependencies';
+import { dumpTables } from '../../../test/support/dumpTables';
+import { completeSession, createTestDependencies } from '../../../test/support/testDependencies';
 import { migrateDatabase, NewerDatabaseError } from '../migrateDatabase';
 import { SCHEMA_MIGRATIONS } from '../migrations';
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { BACKUP_VERSION, parseBackup, serializeBackup } from '..';
 import { createSampleBackup } from '../../../../dev/sample/sampleBackup';
-import { BACKUP, BACKUP_TEXT } from '../../../../test/backupFixture';
+import { BACKUP, BACKUP_TEXT } from '../../../../test/support/backupFixture';
 
 function parseEditedBackup(editDocument) {
   const document = JSON.parse(BACKUP_TEXT);

@@ -5,10 +5,10 @@ import { MAX_BACKUP_BYTES, parseBackup } from '@/engines/backup';
 import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
 import { readSettings } from '@/storage/settingsStorage';
 
-import { backupArbitrary } from '../../../../test/backupArbitrary';
-import { BACKUP } from '../../../../test/backupFixture';
-import { dumpTables } from '../../../../test/dumpTables';
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { backupArbitrary } from '../../../../test/support/backupArbitrary';
+import { BACKUP } from '../../../../test/support/backupFixture';
+import { dumpTables } from '../../../../test/support/dumpTables';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { deleteAllData } from '../../data/deleteAllData';
 import { syncReminders } from '../../reminders/syncReminders';
 import { startRun } from '../../runs/startRun';

@@ -1,7 +1,7 @@
 import { calculateMainIntensity } from '@/engines/plan/__tests__/planFixtures';
 
-import { completeRatedSessions } from '../../../../test/completeRatedSessions';
-import { createTestDependencies } from '../../../../test/testDependencies';
+import { completeRatedSessions } from '../../../../test/support/completeRatedSessions';
+import { createTestDependencies } from '../../../../test/support/testDependencies';
 import { createRequestContext } from '../../Dependencies';
 import { ensureDailyPlans } from '../../plans/dailyPlans';
 import { loadPlanRequest } from '../../plans/loadPlanRequest';

@@ -1,8 +1,8 @@
 import { getMovement } from '@/catalog';
 import { NO_COACH_FILTERS } from '@/types/coach';
 
-import { completeRatedSessions } from '../../../../test/completeRatedSessions';
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeRatedSessions } from '../../../../test/support/completeRatedSessions';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { cleanUpAtLaunch } from '../../cleanUpAtLaunch';
 import { setMovementHidden } from '../../profile/setMovementHidden';
 import { startRun } from '../../runs/startRun';

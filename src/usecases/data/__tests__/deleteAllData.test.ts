@@ -6,10 +6,10 @@ import { openDatabaseQueue } from '@/db/DatabaseQueue';
 import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitlementStorage';
 import { readSettings } from '@/storage/settingsStorage';
 
-import { BACKUP } from '../../../../test/backupFixture';
-import { dumpTables } from '../../../../test/dumpTables';
-import { openTestDatabase } from '../../../../test/openTestDatabase';
-import { createTestDependencies } from '../../../../test/testDependencies';
+import { BACKUP } from '../../../../test/support/backupFixture';
+import { dumpTables } from '../../../../test/support/dumpTables';
+import { openTestDatabase } from '../../../../test/support/openTestDatabase';
+import { createTestDependencies } from '../../../../test/support/testDependencies';
 import { exportBackup } from '../../backup/exportBackup';
 import { restoreBackup } from '../../backup/restoreBackup';
 import { syncReminders } from '../../reminders/syncReminders';

@@ -4,7 +4,8 @@ import { readEntitlementCache, writeEntitlementCache } from '@/storage/entitleme
 import { PRODUCT_IDS } from '@/types/entitlement';
 import { MS_PER_DAY } from '@/utils/timeUnits';
 
-import { createTestServices } from '../../../../test/testServices';
+import { silenceHandledFailures } from '../../../../test/support/silenceHandledFailures';
+import { createTestServices } from '../../../../test/support/testServices';
 import { startEntitlementMonitor } from '../entitlementMonitor';
 
 const FREE = { premiumActive: false, verificationFailed: false, checkPending: false };
@@ -35,9 +36,10 @@ function cacheSubscription(remainingMs) {
   return cache;
 }
 
+silenceHandledFailures();
+
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   services = createTestServices();
   services.clock.getNow = Date.now;
   store = services.purchaseService;

@@ -2,7 +2,7 @@ import { findPlan } from '@/db/repositories/planRepository';
 import { findProfile } from '@/db/repositories/profileRepository';
 import { hasLockedStep } from '@/engines/access';
 
-import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/support/testDependencies';
 import { savePreferences } from '../../profile/savePreferences';
 import { discardRun } from '../../runs/discardRun';
 import { startRun } from '../../runs/startRun';

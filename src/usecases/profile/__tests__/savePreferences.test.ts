@@ -1,6 +1,6 @@
 import { listSchedules } from '@/db/repositories/scheduleRepository';
 
-import { createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
+import { createTestDependencies, TEST_PREFERENCES } from '../../../../test/support/testDependencies';
 import { enableReminder, loadReminderSettings, toggleReminderWeekday } from '../../reminders/reminderSettings';
 import { savePreferences } from '../savePreferences';
 

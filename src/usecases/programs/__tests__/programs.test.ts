@@ -1,8 +1,8 @@
 import { getLogTotals } from '@/db/repositories/logRepository';
 import { sumStepSec } from '@/engines/plan';
 
-import { completeProgramDays } from '../../../../test/completeProgramDays';
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeProgramDays } from '../../../../test/support/completeProgramDays';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { startRun } from '../../runs/startRun';
 import { loadProgramDetail } from '../loadProgramDetail';
 import { continueProgram, pauseProgram, restartProgram } from '../updateEnrollment';

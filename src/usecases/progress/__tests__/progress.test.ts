@@ -1,7 +1,7 @@
 import { listDailyPlansFrom } from '@/db/repositories/planRepository';
 
-import { BACKUP } from '../../../../test/backupFixture';
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { BACKUP } from '../../../../test/support/backupFixture';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { restoreBackup } from '../../backup/restoreBackup';
 import { ensureDailyPlans } from '../../plans/dailyPlans';
 import { startRun } from '../../runs/startRun';

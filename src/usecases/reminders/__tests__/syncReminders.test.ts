@@ -5,7 +5,7 @@ import { saveEnrollment } from '@/db/repositories/enrollmentRepository';
 import { listReminders } from '@/db/repositories/reminderRepository';
 import { deleteAllData } from '@/usecases/data/deleteAllData';
 
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { disableReminder, enableReminder, setReminderTime, toggleReminderWeekday } from '../reminderSettings';
 import { syncReminders } from '../syncReminders';
 
@@ -55,7 +55,7 @@ describe('a movement reminder on Monday, Wednesday and Friday at 18:00', () => {
     expect(notificationIds).toEqual(await scheduler.listPendingIds());
   });
 
-  test('field case: a session finished on Monday at 07:30 removes only that Monday', async () => {
+  test('a session finished on Monday at 07:30 removes only that Monday', async () => {
     await completeSession(dependencies);
     expect(await syncAndListTimes()).toEqual(['01-06 18:00', '01-08 18:00', '01-11 18:00']);
   });

@@ -1,7 +1,7 @@
 import { findRun } from '@/db/repositories/runRepository';
 
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
-import { createStep, ROUTINE_SOURCE, saveTestRoutine } from '../../../../test/testRoutine';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
+import { createStep, ROUTINE_SOURCE, saveTestRoutine } from '../../../../test/support/testRoutine';
 import { setMovementHidden } from '../../profile/setMovementHidden';
 import { loadRunSummary } from '../../runs/loadRunSummary';
 import { openRun } from '../../runs/openRun';

@@ -2,7 +2,7 @@ import { findEnrollment } from '@/db/repositories/enrollmentRepository';
 import { findLogForRun, getLogTotals } from '@/db/repositories/logRepository';
 import { findRun } from '@/db/repositories/runRepository';
 
-import { completeSession, createTestDependencies, playRunToEnd } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies, playRunToEnd } from '../../../../test/support/testDependencies';
 import { loadToday } from '../../today/loadToday';
 import { finishRun } from '../finishRun';
 import { loadRunSummary } from '../loadRunSummary';

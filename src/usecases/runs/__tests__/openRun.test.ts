@@ -1,6 +1,6 @@
 import { findRun } from '@/db/repositories/runRepository';
 
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { cleanUpAtLaunch } from '../../cleanUpAtLaunch';
 import { setMovementHidden } from '../../profile/setMovementHidden';
 import { loadToday } from '../../today/loadToday';

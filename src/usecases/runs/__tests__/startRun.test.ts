@@ -1,7 +1,7 @@
 import { PROGRAMS } from '@/catalog';
 import { findRun } from '@/db/repositories/runRepository';
 
-import { completeSession, createTestDependencies } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies } from '../../../../test/support/testDependencies';
 import { selectPlanVariant } from '../../plans/selectPlanVariant';
 import { loadToday } from '../../today/loadToday';
 import { discardRun } from '../discardRun';

@@ -5,7 +5,7 @@ import { savePreferences } from '@/usecases/profile/savePreferences';
 import { loadToday } from '@/usecases/today/loadToday';
 
 import { createWatchCompletion } from '../../../../dev/fakeWatchService';
-import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
+import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/support/testDependencies';
 import { clearWidgetsAndWatch, publishSnapshot } from '../publishSnapshot';
 
 /** A sixteenth of the reported limit of a WatchConnectivity application context. */

@@ -13,17 +13,12 @@ import { publishSnapshot } from '@/usecases/snapshot/publishSnapshot';
 import { loadToday } from '@/usecases/today/loadToday';
 
 import { createWatchCompletion } from '../../../../dev/fakeWatchService';
-import { BACKUP } from '../../../../test/backupFixture';
-import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/testDependencies';
+import { BACKUP } from '../../../../test/support/backupFixture';
+import { silenceHandledFailures } from '../../../../test/support/silenceHandledFailures';
+import { completeSession, createTestDependencies, TEST_PREFERENCES } from '../../../../test/support/testDependencies';
 import { importWatchCompletions } from '../importWatchCompletions';
 
-let consoleWarn;
-
-beforeEach(() => {
-  consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
-});
-
-afterEach(() => consoleWarn.mockRestore());
+silenceHandledFailures();
 
 /** Returns a phone on Monday 2027-01-04, the snapshot on its watch, and the watch's Mark done for that day. */
 async function createPairedDevices() {

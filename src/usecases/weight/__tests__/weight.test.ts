@@ -1,4 +1,4 @@
-import { createTestDependencies } from '../../../../test/testDependencies';
+import { createTestDependencies } from '../../../../test/support/testDependencies';
 import { loadNewestWeightEntries } from '../loadWeightEntries';
 import { loadWeightTrend } from '../loadWeightTrend';
 import { recordWeight } from '../recordWeight';

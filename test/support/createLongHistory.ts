@@ -1,6 +1,6 @@
 import type { Backup } from '@/engines/backup';
 
-import { createSampleBackup } from '../dev/sample/sampleBackup';
+import { createSampleBackup } from '../../dev/sample/sampleBackup';
 
 export const LONG_HISTORY_TODAY = '2027-01-04';
 

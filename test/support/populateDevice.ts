@@ -30,7 +30,7 @@ import { completeProgramDays } from './completeProgramDays';
 import { dumpDeviceState, loadDeviceState } from './deviceState';
 import { completeSession, createTestDependencies, TEST_PREFERENCES } from './testDependencies';
 import { ROUTINE_SOURCE, saveTestRoutine } from './testRoutine';
-import { createWatchCompletion } from '../dev/fakeWatchService';
+import { createWatchCompletion } from '../../dev/fakeWatchService';
 
 const PREFERENCES = { ...TEST_PREFERENCES, minutesPerDay: 10, likedStyles: ['pilates'], cautionAreas: ['neck'] };
 

@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { ServicesContext } from '@/hooks/useAppRuntime';
 
 const MAX_RENDER_PASS_COUNT = 4;
+/** Longer than the delay after which the runtime starts its background syncs. */
+const SYNC_WAIT_MS = 1000;
 
 const appStateListeners = new Set();
 
@@ -25,6 +27,10 @@ export async function renderApp(services, initialUrl = '/') {
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   for (let pass = 0; pass < MAX_RENDER_PASS_COUNT; pass++) await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+export function waitForBackgroundSyncs() {
+  return advanceTime(SYNC_WAIT_MS);
 }
 
 /** Presses the control with this accessible name, as a screen reader user would. */

@@ -4,10 +4,10 @@ import { PRODUCT_IDS } from '@/types/entitlement';
 
 import { createFakeFileService } from './createFakeFileService';
 import { openTestDatabase } from './openTestDatabase';
-import { createFakePurchaseService } from '../dev/fakePurchaseService';
-import { createFakeReminderScheduler } from '../dev/fakeReminderScheduler';
-import { createFakeWatchService } from '../dev/fakeWatchService';
-import { createFakeWidgetService } from '../dev/fakeWidgetService';
+import { createFakePurchaseService } from '../../dev/fakePurchaseService';
+import { createFakeReminderScheduler } from '../../dev/fakeReminderScheduler';
+import { createFakeWatchService } from '../../dev/fakeWatchService';
+import { createFakeWidgetService } from '../../dev/fakeWidgetService';
 
 /** A Monday morning, in local time. */
 const DEFAULT_TIME = '2027-01-04T09:00';
