@@ -53,6 +53,15 @@ test('steps reorder without dragging', async ({ app }) => {
   await expect.poll(() => listStepOrder(app)).toEqual(['Squat', 'Cat-cow', 'Cobra']);
 });
 
+test('a tap on a drag handle leaves the steps editable and draggable', async ({ app }) => {
+  await app.launchOnboarded();
+  await draftRoutine(app, 'Morning', MOVEMENT_NAMES);
+  await app.pressButton('Reorder Cobra');
+  await app.pressButton('Remove Cobra');
+  await dragStep(app, 'Cat-cow', 'Squat');
+  await expect.poll(() => listStepOrder(app)).toEqual(['Squat', 'Cat-cow']);
+});
+
 test('the Player’s upcoming steps reorder by drag', async ({ app }) => {
   await app.launchOnboarded({ premium: true });
   await draftRoutine(app, 'Morning', MOVEMENT_NAMES);

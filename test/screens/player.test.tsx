@@ -132,6 +132,7 @@ describe('advanced controls', () => {
     await pressControl(/^Heel slides/);
     await advanceTime(15_000);
     app.unmount();
+    await advanceTime(0);
     await renderApp(dependencies);
     await pressControl('Resume');
     return { dependencies, runId };

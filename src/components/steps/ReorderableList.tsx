@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
@@ -33,8 +33,13 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
   const { items, getKey, getLabel, renderItem, onMove, header, footer, contentStyle } = props;
   const { colors } = useTheme();
 
+  // The library clears its drag state only when the keys change. After a drag that moves nothing, or a tap on a handle,
+  // that state would block the rows, so new keys are issued.
+  const [keyVersion, setKeyVersion] = useState(0);
+  const resetDragState = () => setKeyVersion((version) => version + 1);
+
   function moveItem(fromIndex: number, toIndex: number) {
-    if (fromIndex === toIndex) return;
+    if (fromIndex === toIndex) return resetDragState();
     onMove(fromIndex, toIndex);
     AccessibilityInfo.announceForAccessibility(
       `${getLabel(items[fromIndex])} is now ${toIndex + 1} of ${items.length}`,
@@ -73,6 +78,8 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
         tabIndex={-1}
         variant="plain"
         onPressIn={drag}
+        onPress={resetDragState}
+        repeatable
         style={HANDLE_STYLE}
       />
     );
@@ -87,7 +94,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
   return (
     <DraggableFlatList
       data={items}
-      keyExtractor={getKey}
+      keyExtractor={(item) => `${keyVersion}/${getKey(item)}/`}
       renderItem={renderCard}
       onDragEnd={({ from, to }) => moveItem(from, to)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
