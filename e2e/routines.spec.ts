@@ -56,7 +56,7 @@ test('steps reorder without dragging', async ({ app }) => {
 test('a tap on a drag handle leaves the steps editable and draggable', async ({ app }) => {
   await app.launchOnboarded();
   await draftRoutine(app, 'Morning', MOVEMENT_NAMES);
-  await app.pressButton('Reorder Cobra');
+  await app.getButton('Reorder Cobra').click({ delay: 150 });
   await app.pressButton('Remove Cobra');
   await dragStep(app, 'Cat-cow', 'Squat');
   await expect.poll(() => listStepOrder(app)).toEqual(['Squat', 'Cat-cow']);

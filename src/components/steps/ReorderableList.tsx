@@ -7,8 +7,9 @@ import { SPACING, useTheme } from '@/theme';
 
 const DRAG_ACTIVATION_DISTANCE = 10;
 
-// Not in React Native's style types. It keeps a touch on the handle from scrolling the list.
-const HANDLE_STYLE = { touchAction: 'none' } as ViewStyle;
+// Neither is in React Native's types. They give react-native-web a phone's behavior: a press starts at once, and a touch
+// on the handle does not scroll the list.
+const HANDLE_PROPS = { delayPressIn: 0, style: { touchAction: 'none' } as ViewStyle };
 
 export interface ReorderControls {
   dragHandle: ReactNode;
@@ -80,7 +81,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
         onPressIn={drag}
         onPress={resetDragState}
         repeatable
-        style={HANDLE_STYLE}
+        {...HANDLE_PROPS}
       />
     );
 
