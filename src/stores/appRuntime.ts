@@ -69,14 +69,20 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
   }
 
   function refreshDerivedData(): void {
-    dataStore.setState({ today: getToday(), settings: readSettings(services.keyValueStore) });
+    const settings = keepIfEqual(dataStore.getState().settings, readSettings(services.keyValueStore));
+    dataStore.setState({ today: getToday(), settings });
     databaseQueue
       .read(findProfile)
       .catch((error) => {
         logFailure('findProfile', error);
         return dataStore.getState().profile;
       })
-      .then((storedProfile) => dataStore.setState(({ version }) => ({ profile: storedProfile, version: version + 1 })));
+      .then((storedProfile) =>
+        dataStore.setState((state) => ({
+          profile: keepIfEqual(state.profile, storedProfile),
+          version: state.version + 1,
+        })),
+      );
     backgroundSyncs.schedule();
   }
 
@@ -123,4 +129,9 @@ function createAppRuntime(services: Services, databaseQueue: DatabaseQueue, prof
       return databaseQueue.close();
     },
   };
+}
+
+/** Keeps the identity of an unchanged record, so that the components that read it do not render again. */
+function keepIfEqual<Value>(currentValue: Value, newValue: Value): Value {
+  return JSON.stringify(currentValue) === JSON.stringify(newValue) ? currentValue : newValue;
 }

@@ -105,6 +105,7 @@ describe('the video', () => {
   test('plays one clip and preloads one at each step', async () => {
     await renderPlayer();
     await pressControl('Skip');
+    await advanceTime(1000);
     expect([videoPlayers.size, countPlayingVideos()]).toEqual([2, 1]);
   });
 

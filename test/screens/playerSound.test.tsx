@@ -35,6 +35,7 @@ describe('the user’s own music', () => {
 
   test('the Player’s two video players mix with it', async () => {
     await renderPlayer();
+    await advanceTime(1000);
     expect([...videoPlayers].map((player) => player.audioMixingMode)).toEqual(['mixWithOthers', 'mixWithOthers']);
   });
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
@@ -10,6 +10,9 @@ import type { Side } from '@/types/plan';
 import { ClipLayer } from './ClipLayer';
 import { MediaFrame } from './MediaFrame';
 import { MovementStill } from './MovementStill';
+
+/** Lets the finished clip's player be released, and the current clip start, before the next player is created. */
+const PRELOAD_DELAY_MS = 500;
 
 interface MovementVideoProps {
   movementId: string;
@@ -25,8 +28,12 @@ export function MovementVideo({ movementId, side, nextMovementId, paused }: Move
   const isScreenFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const [requestedMovementId, setRequestedMovementId] = useState<string | null>(null);
-  // Deferred, so that the finished clip's player is released before the next one is created.
-  const preloadedMovementId = useDeferredValue(nextMovementId ?? movementId, movementId);
+  const [preloadedMovementId, setPreloadedMovementId] = useState(movementId);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPreloadedMovementId(nextMovementId ?? movementId), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [movementId, nextMovementId]);
 
   // Devices have few video decoders, so a covered screen holds none.
   if (!isScreenFocused) return <MovementStill movementId={movementId} side={side} style={styles.frame} />;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ReorderableList } from '@/components/steps/ReorderableList';
 import {
   Button,
   Column,
@@ -15,8 +14,7 @@ import {
   TextField,
   TopBar,
 } from '@/components/ui';
-import { describeStep } from '@/engines/player';
-import { listValidSteps, type StepField } from '@/engines/routines';
+import { listValidSteps } from '@/engines/routines';
 import { useBusyAction } from '@/hooks/useBusyAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRoutineForm } from '@/hooks/useRoutineForm';
@@ -24,11 +22,10 @@ import { useShowNotice } from '@/hooks/useShowNotice';
 import { SPACING } from '@/theme';
 import type { Routine, RoutineDraft } from '@/types/routine';
 import { removeRoutine, saveRoutineCopy, saveRoutineDraft } from '@/usecases/routines/editRoutines';
-import { moveItem } from '@/utils/moveItem';
 
 import { describeRoutineLength } from './describeRoutineLength';
 import { MovementPickerSheet } from './MovementPickerSheet';
-import { StepEditor } from './StepEditor';
+import { StepFieldList } from './StepFieldList';
 
 /** `routine` is null for a new one. */
 export function RoutineEditorScreen({ routine }: { routine: Routine | null }) {
@@ -85,12 +82,9 @@ export function RoutineEditorScreen({ routine }: { routine: Routine | null }) {
         </>
       }
     >
-      <ReorderableList<StepField>
-        items={stepFields}
-        getKey={(field) => String(field.key)}
-        getLabel={describeStep}
-        renderItem={(field, controls) => <StepEditor field={field} controls={controls} onUpdate={updateStepFields} />}
-        onMove={(fromIndex, toIndex) => updateStepFields((fields) => moveItem(fields, fromIndex, toIndex))}
+      <StepFieldList
+        stepFields={stepFields}
+        onUpdate={updateStepFields}
         header={
           <Column gap="md" style={styles.listHeader}>
             <ScreenTitle title={routine ? 'Edit routine' : 'New routine'} />

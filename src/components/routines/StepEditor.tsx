@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MovementStill } from '@/components/movements/MovementStill';
-import type { ReorderControls } from '@/components/steps/ReorderableList';
+import type { ReorderControls } from '@/components/steps/ReorderableCard';
 import { SIDE_LABELS, STEP_STILL_WIDTH } from '@/components/steps/StepRow';
 import { Column, ErrorText, IconButton, Row, Text, TextField } from '@/components/ui';
 import { describeStep, getMovementName } from '@/engines/player';
