@@ -30,7 +30,7 @@ export const DARK_COLORS: Colors = {
   tint: '#352A33',
   mediaBackdrop: '#302630',
   portraitBackdrop: '#EDD9CF',
-  mediaScrim: 'rgba(28, 23, 27, 0.12)',
+  mediaScrim: 'rgba(96, 48, 44, 0.12)',
   sheetScrim: 'rgba(0, 0, 0, 0.6)',
   text: '#F3ECE7',
   textSecondary: '#B9ADAE',
