@@ -10,7 +10,7 @@ interface LeaveGuard {
   confirmLeave(): void;
   cancelLeave(): void;
   /** Goes back without asking, as after a save. */
-  leave(): void;
+  leaveScreen(): void;
 }
 
 /** Holds back every way of leaving the screen, Android's back button and the iOS swipe included, while `isDirty`. */
@@ -31,6 +31,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
     isConfirming: exit?.isConfirmed === false,
     confirmLeave: () => setExit(exit && { ...exit, isConfirmed: true }),
     cancelLeave: () => setExit(null),
-    leave: () => setExit((current) => (current?.isConfirmed ? current : { isConfirmed: true, navigate: navigateBack })),
+    leaveScreen: () =>
+      setExit((current) => (current?.isConfirmed ? current : { isConfirmed: true, navigate: navigateBack })),
   };
 }

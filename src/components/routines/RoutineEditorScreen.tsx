@@ -40,7 +40,7 @@ export function RoutineEditorScreen({ routine }: { routine: Routine | null }) {
   function saveDraft(draft: RoutineDraft) {
     runAction(async (dependencies) => {
       if (isDirty) await saveRoutineDraft(dependencies, routineId, draft);
-      leaveGuard.leave();
+      leaveGuard.leaveScreen();
     });
   }
 
@@ -55,7 +55,7 @@ export function RoutineEditorScreen({ routine }: { routine: Routine | null }) {
     closeSheet();
     runAction(async (dependencies) => {
       await removeRoutine(dependencies, routineId);
-      leaveGuard.leave();
+      leaveGuard.leaveScreen();
     });
   }
 

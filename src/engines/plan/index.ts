@@ -8,5 +8,5 @@ export { getSessionIntensity, listKeyFocusAreas, listSessionStyles, rankByStepSe
 export { replaceExcludedSteps, type StepChange } from './swap/replaceExcludedSteps';
 export { listSwapCandidates, swapStep } from './swap/swapStep';
 export { calculateTotalSec, estimateMinutes, getTransitionSec, sumStepSec } from './timing';
-export type { PlanProfile, PlanRequest, RecentSession } from './types';
+export type { PlanConstraints, PlanProfile, PlanRequest, RecentSession } from './types';
 export { createPlanVariant } from './variants';

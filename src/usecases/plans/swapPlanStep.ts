@@ -1,9 +1,9 @@
 import { findPlan, savePlan } from '@/db/repositories/planRepository';
-import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { swapStep } from '@/engines/plan';
 import { applyPlanExclusions } from '@/usecases/runs/applyExclusions';
 
 import { commitChange, type Dependencies, createRequestContext } from '../Dependencies';
+import { loadPlanConstraints } from './loadPlanConstraints';
 
 interface SwapRequest {
   planId: string;
@@ -23,7 +23,7 @@ export function swapPlanStep(
     if (!storedPlan) return 'unavailable';
 
     const plan = await applyPlanExclusions(database, context, storedPlan);
-    const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
+    const constraints = await loadPlanConstraints(database, context);
     const steps = swapStep({ steps: plan.steps, stepIndex, firstEditableIndex: 0, constraints, movementId });
     if (!steps) return 'unavailable';
     await savePlan(database, { ...plan, steps });

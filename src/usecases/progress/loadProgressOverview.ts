@@ -1,12 +1,9 @@
 import type { Database } from '@/db/Database';
 import { findLogDateRange, type HistoryEntry, listNewestHistoryEntries } from '@/db/repositories/historyRepository';
-import { getLogTotals } from '@/db/repositories/logRepository';
-import { listMilestones } from '@/db/repositories/milestoneRepository';
-import { listMilestoneProgress, type MilestoneProgress, type ProgressTotals } from '@/engines/progress';
 import type { LocalDate } from '@/types/common';
-import { loadStreak } from '@/usecases/streak/loadStreak';
 
 import { createRequestContext, type Dependencies } from '../Dependencies';
+import { readTotalsAndMilestones, type TotalsAndMilestones } from './readTotalsAndMilestones';
 
 const RECENT_ENTRY_COUNT = 3;
 
@@ -15,9 +12,7 @@ export interface DateRange {
   lastDate: LocalDate;
 }
 
-export interface ProgressOverview {
-  totals: ProgressTotals;
-  milestones: MilestoneProgress[];
+export interface ProgressOverview extends TotalsAndMilestones {
   recentEntries: HistoryEntry[];
   /** The range that contains today and every log. After westward travel, a log can be dated later than today. */
   dateRange: DateRange;
@@ -29,12 +24,9 @@ export function loadProgressOverview(dependencies: Dependencies): Promise<Progre
 }
 
 export async function readProgressOverview(database: Database, today: LocalDate): Promise<ProgressOverview> {
-  const totals = { ...(await getLogTotals(database)), streak: await loadStreak(database, today) };
-  const earnedKinds = (await listMilestones(database)).map(({ kind }) => kind);
   const { firstDate = today, lastDate = today } = (await findLogDateRange(database)) ?? {};
   return {
-    totals,
-    milestones: listMilestoneProgress(totals, earnedKinds),
+    ...(await readTotalsAndMilestones(database, today)),
     recentEntries: await listNewestHistoryEntries(database, RECENT_ENTRY_COUNT),
     dateRange: { firstDate: firstDate < today ? firstDate : today, lastDate: lastDate > today ? lastDate : today },
   };

@@ -1,12 +1,12 @@
 import { findMovement } from '@/catalog';
 import type { Database } from '@/db/Database';
-import { getStoredProfile } from '@/db/repositories/profileRepository';
 import { replaceExcludedSteps } from '@/engines/plan';
 import { replaceRemainingSteps } from '@/engines/player';
 import type { SessionPlan } from '@/types/plan';
 import type { SessionRun } from '@/types/run';
 
 import type { RequestContext } from '../Dependencies';
+import { loadPlanConstraints } from '../plans/loadPlanConstraints';
 
 type Replacement = ReturnType<typeof replaceExcludedSteps>;
 
@@ -21,7 +21,7 @@ export async function applyExclusions(
   context: RequestContext,
   run: SessionRun,
 ): Promise<AdaptedRun> {
-  const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
+  const constraints = await loadPlanConstraints(database, context);
   const { steps, changes } =
     run.source === 'routine'
       ? dropUnknownSteps(run)
@@ -36,7 +36,7 @@ export async function applyPlanExclusions(
   context: RequestContext,
   plan: SessionPlan,
 ): Promise<SessionPlan> {
-  const constraints = { profile: await getStoredProfile(database), premiumActive: context.entitlement.premiumActive };
+  const constraints = await loadPlanConstraints(database, context);
   return { ...plan, steps: replaceExcludedSteps({ steps: plan.steps, firstEditableIndex: 0, constraints }).steps };
 }
 

@@ -52,6 +52,11 @@ export interface TodayOverview {
   isStreakAtRisk: boolean;
 }
 
+interface RunStatus {
+  resumableRuns: SessionRun[];
+  remainingFreeRuns: number | null;
+}
+
 /** Returns null before onboarding. */
 export function loadToday(dependencies: Dependencies): Promise<TodayOverview | null> {
   const context = createRequestContext(dependencies);
@@ -72,23 +77,31 @@ export function loadToday(dependencies: Dependencies): Promise<TodayOverview | n
     const streakInput = await loadStreakInput(database, today);
     const streak = calculateStreak(streakInput);
     const nextPreferredDate = getNextPreferredDate(profile.preferredDays, today);
+    const runStatus = {
+      resumableRuns: await listResumableRuns(database, now),
+      remainingFreeRuns: await loadRemainingFreeRuns(database, context),
+    };
 
     return {
       now,
       today,
       week,
-      session: isPlanned(today) ? await loadDailySession(database, context) : { status: 'rest_day' },
+      session: isPlanned(today) ? await loadDailySession(database, context, runStatus) : { status: 'rest_day' },
       todaysLogs: weekLogs.filter((log) => log.date === today),
-      unfinishedRun: (await listResumableRuns(database, now)).at(0) ?? null,
+      unfinishedRun: runStatus.resumableRuns.at(0) ?? null,
       nextSessionDate: await loadNextSessionDate(database, context),
-      remainingFreeRuns: await loadRemainingFreeRuns(database, context),
+      remainingFreeRuns: runStatus.remainingFreeRuns,
       streak,
       isStreakAtRisk: streak > 0 && calculateStreak({ ...streakInput, today: nextPreferredDate }) === 0,
     };
   });
 }
 
-async function loadDailySession(database: Database, context: RequestContext): Promise<DailySession> {
+async function loadDailySession(
+  database: Database,
+  context: RequestContext,
+  runStatus: RunStatus,
+): Promise<DailySession> {
   const plan = await ensureDailyPlan(database, context, context.today);
   if (!plan) return { status: 'pool_too_small' };
   if ((await listLogsForPlan(database, plan.id)).length > 0) return { status: 'completed' };
@@ -105,16 +118,15 @@ async function loadDailySession(database: Database, context: RequestContext): Pr
       lighter: createPlanVariant(standardDraft, 'lighter', request) !== null,
       quicker: createPlanVariant(standardDraft, 'quicker', request) !== null,
     },
-    startOutcome: await loadStartOutcome(database, context, plan),
+    startOutcome: getStartOutcome(plan, runStatus),
   };
 }
 
-async function loadStartOutcome(
-  database: Database,
-  context: RequestContext,
+function getStartOutcome(
   plan: SessionPlan,
-): Promise<PlannedSession['startOutcome']> {
-  const run = (await listResumableRuns(database, context.now)).find(({ planId }) => planId === plan.id);
+  { resumableRuns, remainingFreeRuns }: RunStatus,
+): PlannedSession['startOutcome'] {
+  const run = resumableRuns.find(({ planId }) => planId === plan.id);
   if (run) return run.variant === plan.variant ? 'resume' : 'restart';
-  return (await loadRemainingFreeRuns(database, context)) === 0 ? 'quota_exhausted' : 'start';
+  return remainingFreeRuns === 0 ? 'quota_exhausted' : 'start';
 }
